@@ -1,0 +1,19 @@
+import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: Record<string, string> };
+
+await build({
+  entryPoints: { equestrian: 'backend/src/cli/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies),
+  define: { IS_BUNDLED: 'true' },
+  banner: { js: '#!/usr/bin/env node' },
+});
+
+rmSync('dist/migrations', { recursive: true, force: true });
+cpSync('backend/migrations', 'dist/migrations', { recursive: true });
