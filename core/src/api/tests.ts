@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { PENALTY_PRESETS } from '../scoring/presets';
+import { POINTS_ONLY } from '../scoring/presets';
 import { maxPointsOf } from '../scoring/score';
 import { PENALTY_UNITS } from '../scoring/vocabulary';
 import { freeText, Id, line, wholeNumber } from './common';
@@ -18,13 +18,11 @@ export const Movement = z.object({
 });
 export type Movement = z.infer<typeof Movement>;
 
-const { rules: defaults } = PENALTY_PRESETS.pointsOnly;
-
 export const PenaltyRules = z.object({
-  errorPenalties: z.array(PenaltyStep).max(9).default(defaults.errorPenalties),
-  errorUnit: z.enum(PENALTY_UNITS).default(defaults.errorUnit),
-  technicalStep: PenaltyStep.default(defaults.technicalStep),
-  technicalUnit: z.enum(PENALTY_UNITS).default(defaults.technicalUnit),
+  errorPenalties: z.array(PenaltyStep).max(9).default(POINTS_ONLY.errorPenalties),
+  errorUnit: z.enum(PENALTY_UNITS).default(POINTS_ONLY.errorUnit),
+  technicalStep: PenaltyStep.default(POINTS_ONLY.technicalStep),
+  technicalUnit: z.enum(PENALTY_UNITS).default(POINTS_ONLY.technicalUnit),
 });
 export type PenaltyRules = z.infer<typeof PenaltyRules>;
 

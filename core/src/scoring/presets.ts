@@ -5,9 +5,17 @@ export interface PenaltyPreset {
   rules: PenaltyRules;
 }
 
+/** What a test uses when it names no rules of its own. */
+export const POINTS_ONLY = {
+  errorPenalties: [2, 4] as number[],
+  errorUnit: 'points',
+  technicalStep: 2,
+  technicalUnit: 'points',
+} as const;
+
 const HALF_PERCENT_FAULTS = { technicalStep: 0.5, technicalUnit: 'percent' } as const;
 
-export const PENALTY_PRESETS = {
+export const PENALTY_PRESETS: Record<'national' | 'youngHorse' | 'feiSenior' | 'pointsOnly', PenaltyPreset> = {
   // EA National Dressage Rules 2026, Annexes E and G 8.2
   national: {
     name: 'Equestrian Australia national',
@@ -25,9 +33,9 @@ export const PENALTY_PRESETS = {
   },
   pointsOnly: {
     name: 'Points only',
-    rules: { errorPenalties: [2, 4], errorUnit: 'points', technicalStep: 2, technicalUnit: 'points' },
+    rules: POINTS_ONLY,
   },
-} satisfies Record<string, PenaltyPreset>;
+};
 
 export interface TestOutline {
   name: string;
