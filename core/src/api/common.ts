@@ -79,5 +79,11 @@ export const ServerIdentity = z.object({
 });
 export type ServerIdentity = z.infer<typeof ServerIdentity>;
 
-export const Health = ServerIdentity.extend({ status: z.literal('ok'), demo: z.boolean(), sendsMail: z.boolean() });
+export const Health = ServerIdentity.extend({
+  status: z.literal('ok'),
+  demo: z.boolean(),
+  sendsMail: z.boolean(),
+  /** The server's clock. A tablet's own may be wrong. */
+  now: Instant,
+});
 export type Health = z.infer<typeof Health>;

@@ -1,0 +1,4 @@
+import { defineBackgroundTask } from '../../platform/backgroundTask';
+import { judging } from './engine';
+
+defineBackgroundTask(() => judging.sender.send());

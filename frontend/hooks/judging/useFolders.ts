@@ -1,0 +1,17 @@
+import { useSyncExternalStore } from 'react';
+import type { Folder } from '../../offline/sheets/folder';
+import type { StorageState } from '../../offline/sheetStore';
+import { judging } from './engine';
+
+function watchOverview(listener: () => void): () => void {
+  void judging.store.open();
+  return judging.store.watchOverview(listener);
+}
+
+export const useStorageState = (): StorageState => useSyncExternalStore(watchOverview, () => judging.store.state());
+
+/** Every downloaded event on the device, whoever it belongs to. */
+export const useFolders = (): Folder[] => useSyncExternalStore(watchOverview, () => judging.store.folders());
+
+export const useFolder = (folderId: string): Folder | null =>
+  useSyncExternalStore(watchOverview, () => judging.store.folder(folderId));

@@ -1,0 +1,41 @@
+import type { SheetContent, SheetUpload, Signature } from '@equestrian/core/api/sheets';
+import type { SheetRecord, Submission } from '../sheets/record';
+import type { SheetStore } from '../sheetStore';
+
+type Version = Pick<Submission, 'revision' | 'updatedAt' | 'content' | 'ride' | 'testId' | 'judge'>;
+
+function uploadOf(id: string, status: SheetUpload['status'], version: Version): SheetUpload {
+  const { typedPercent, ...content } = version.content;
+  const { revision, updatedAt, testId, judge } = version;
+  const { classId, riderId, horseId, position, bridleNo } = version.ride;
+  return {
+    ...content,
+    id,
+    revision,
+    status,
+    localUpdatedAt: updatedAt,
+    ...(riderId && horseId
+      ? { ride: { classId, testId, riderId, horseId } }
+      : { spare: { classId, testId, position, bridleNo: bridleNo ?? 0 } }),
+    ...(judge && (judge.id ? { judgeId: judge.id } : { substituteName: judge.name })),
+  };
+}
+
+export function draftUpload(record: SheetRecord, content: SheetContent): SheetUpload {
+  return uploadOf(record.sheetId, 'draft', { ...record, content, testId: record.test.id });
+}
+
+export function submissionUpload(store: SheetStore, sheetId: string, submission: Submission): SheetUpload {
+  const { signatureId, amendmentReason } = submission;
+  return {
+    ...uploadOf(sheetId, 'submitted', submission),
+    // Marks are never held back for a signature that was lost.
+    ...(signatureId && store.signature(signatureId) ? { signatureId } : {}),
+    ...(amendmentReason ? { amendmentReason } : {}),
+  };
+}
+
+export function signaturesFor(store: SheetStore, uploads: SheetUpload[]): Signature[] {
+  const ids = new Set(uploads.flatMap(({ signatureId }) => signatureId ?? []));
+  return [...ids].flatMap((id) => store.signature(id) ?? []);
+}

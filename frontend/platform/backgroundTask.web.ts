@@ -1,0 +1,2 @@
+/** A browser sends only while the app is open. */
+export const scheduleBackgroundTask = (): Promise<void> => Promise.resolve();
