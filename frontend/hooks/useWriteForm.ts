@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import { get, useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { messageOf, Refusal, type Write } from './useWrite';
+
+export interface FormStatus {
+  submit: () => void;
+  /** A failure that belongs to no field. */
+  error: string | null;
+  busy: boolean;
+  disabled: boolean;
+  unsaved: boolean;
+}
+
+export type WriteForm<Values extends FieldValues, Parsed = Values> = FormStatus &
+  Pick<UseFormReturn<Values, unknown, Parsed>, 'control' | 'setValue' | 'getValues' | 'reset' | 'setFocus'>;
+
+interface FormOptions<Values, Parsed, Output> {
+  schema: ZodType<Parsed, Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
+  write: Write<NoInfer<Parsed>, Output>;
+  onDone?: (output: Output, sent: Parsed) => void;
+}
+
+/** A form that checks itself against a zod schema, sends a write, and puts the server's refusals beside their fields. */
+export function useWriteForm<Values extends FieldValues, Parsed, Output>({
+  schema,
+  defaultValues,
+  write,
+  onDone,
+}: FormOptions<Values, Parsed, Output>): WriteForm<Values, Parsed> {
+  const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+  const { control, setValue, getValues, reset, setFocus, setError, handleSubmit, formState } = form;
+  const [error, setFormError] = useState<string | null>(null);
+  const isSubmitting = useRef(false);
+
+  const isOnScreen = (name: string): boolean => control._names.mount.has(name);
+
+  function showRefusal(failure: unknown): void {
+    const fields = Object.entries(failure instanceof Refusal ? failure.fields : {});
+    const placed = fields.filter(([name]) => isOnScreen(name));
+    placed.forEach(([name, message], index) =>
+      setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
+    );
+    if (placed.length === 0 || placed.length < fields.length) setFormError(messageOf(failure));
+  }
+
+  // Without this, a fault in a value that has no field would make the button seem dead.
+  function showUnplaced(errors: object): void {
+    if ([...control._names.mount].some((name) => get(errors, name))) return;
+    setFormError(schema.safeParse(getValues()).error?.issues[0]?.message ?? null);
+  }
+
+  function submit(): void {
+    if (isSubmitting.current || write.disabled) return;
+    isSubmitting.current = true;
+    setFormError(null);
+    const send = (parsed: Parsed): Promise<void> =>
+      write.run(parsed).then((output) => onDone?.(output, parsed), showRefusal);
+    void handleSubmit(send, showUnplaced)().finally(() => (isSubmitting.current = false));
+  }
+
+  const status = { submit, error, busy: write.busy, disabled: write.disabled, unsaved: formState.isDirty };
+  return { control, setValue, getValues, reset, setFocus, ...status };
+}

@@ -1,0 +1,83 @@
+import { createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ReadsProvider } from '../hooks/ReadsProvider';
+import { useRole } from '../hooks/useRole';
+import { SessionContext, useSession, type Session } from '../hooks/useSession';
+import { onLink } from '../platform/links';
+import { chooseRole } from '../store/preferences';
+import { Background } from './Background';
+import { Chrome } from './Chrome';
+import { Container } from './Container';
+import { createGo, reportBadLink } from './createGo';
+import { Directory } from './links';
+import { RootStack } from './RootStack';
+import { ROUTES } from './routes/table';
+import { GoContext } from './useGo';
+
+export interface SignedInAppProps {
+  session: Session;
+  startPath: string;
+  /** Told the address of each screen as it opens. */
+  onPath: (path: string) => void;
+}
+
+/** Everything behind Sign in. In a browser this is the one chunk that loads later. */
+export function SignedInApp({ session, ...props }: SignedInAppProps): ReactNode {
+  return (
+    <SessionContext value={session}>
+      <ReadsProvider>
+        <Navigation {...props} />
+      </ReadsProvider>
+    </SessionContext>
+  );
+}
+
+function Navigation({ startPath, onPath }: Omit<SignedInAppProps, 'session'>): ReactNode {
+  const { kind } = useSession();
+  const role = useRole();
+  const [{ directory, navigation, go, initialState, isBadLink }] = useState(() => {
+    const directory = new Directory(
+      ROUTES.filter((route) => kind === 'account' || route.role === 'judge' || !route.role),
+    );
+    const navigation = createNavigationContainerRef<ParamListBase>();
+    const place = startPath === '/' ? null : directory.find(startPath);
+    return {
+      directory,
+      navigation,
+      go: createGo(navigation, directory),
+      initialState: place ? directory.stateAt(place, role) : directory.homeState(role),
+      isBadLink: !place && startPath !== '/',
+    };
+  });
+  const [screen, setScreen] = useState<string>();
+
+  function noteScreen(): void {
+    const name = navigation.getCurrentRoute()?.name;
+    const owner = directory.named(name)?.role;
+    if (owner) chooseRole(owner);
+    setScreen(name);
+    onPath(directory.pathOf(navigation.getRootState()));
+  }
+
+  useEffect(() => onLink(go.path), [go]);
+  useEffect(() => {
+    if (isBadLink) reportBadLink();
+  }, [isBadLink]);
+
+  return (
+    <GoContext value={go}>
+      <Background />
+      <Container
+        ref={navigation}
+        links={directory.linkConfig}
+        initialState={initialState}
+        onReady={noteScreen}
+        onStateChange={noteScreen}
+      >
+        <Chrome directory={directory} route={directory.named(screen)}>
+          <RootStack directory={directory} />
+        </Chrome>
+      </Container>
+    </GoContext>
+  );
+}

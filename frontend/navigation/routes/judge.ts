@@ -1,0 +1,5 @@
+import type { Routes } from './types';
+
+export type JudgeParams = Record<never, never>;
+
+export const judgeRoutes: Routes<JudgeParams> = {};

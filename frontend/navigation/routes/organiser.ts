@@ -1,0 +1,5 @@
+import type { Routes } from './types';
+
+export type OrganiserParams = Record<never, never>;
+
+export const organiserRoutes: Routes<OrganiserParams> = {};
