@@ -9,6 +9,7 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
+  splitting: true,
   target: 'node20',
   external: Object.keys(dependencies),
   define: { IS_BUNDLED: 'true' },

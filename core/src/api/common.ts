@@ -3,8 +3,9 @@ import { ZONES, type Zone } from '../time/zones';
 
 export const Id = z.uuid();
 export const IdParams = z.object({ id: Id });
-export const Instant = z.iso.datetime({ offset: true, error: 'Enter a date and time.' });
-export const Day = z.iso.date('Enter a date.');
+const FOUR_DIGIT_YEAR = [/^[12]/, 'Check the year.'] as const;
+export const Instant = z.iso.datetime({ offset: true, error: 'Enter a date and time.' }).regex(...FOUR_DIGIT_YEAR);
+export const Day = z.iso.date('Enter a date.').regex(...FOUR_DIGIT_YEAR);
 export const TimeZone = z.enum(Object.keys(ZONES) as Zone[], 'Choose an Australian time zone.');
 
 // PostgreSQL cannot store a NUL or half of a surrogate pair.

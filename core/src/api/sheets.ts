@@ -52,7 +52,8 @@ export const SheetUpload = SheetContent.omit({ typedPercent: true }).extend({
   id: SheetId,
   revision: z.int32().min(0),
   status: z.enum(['draft', 'submitted']),
-  localUpdatedAt: Instant,
+  /** For the tablet's own use: device clocks decide nothing, so a wrong one must not get a sheet refused. */
+  localUpdatedAt: z.string().max(40),
   ride: RideAsDownloaded.optional(),
   /** Required when `id` is a spare sheet's. */
   spare: SpareRide.optional(),

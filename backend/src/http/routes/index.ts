@@ -1,0 +1,23 @@
+import { accountRoutes } from './accounts';
+import { entryRoutes } from './entries';
+import { eventRoutes } from './events';
+import { judgeRoutes } from './judges';
+import { notificationRoutes } from './notifications';
+import { organisationRoutes } from './organisations';
+import { resultRoutes } from './results';
+import { serverRoutes } from './server';
+import { sheetRoutes } from './sheets';
+import { testRoutes } from './tests';
+
+export const API_ROUTES = [
+  accountRoutes,
+  entryRoutes,
+  eventRoutes,
+  judgeRoutes,
+  notificationRoutes,
+  organisationRoutes,
+  resultRoutes,
+  serverRoutes,
+  sheetRoutes,
+  testRoutes,
+];

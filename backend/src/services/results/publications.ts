@@ -1,0 +1,13 @@
+import { and, eq } from 'drizzle-orm';
+import { isAnyOf } from '../../database/queries';
+import { publications } from '../../database/schema/results';
+import type { Context } from '../context';
+
+export type Publication = typeof publications.$inferSelect;
+
+export async function currentPublications({ db }: Context, classIds: string[]): Promise<Publication[]> {
+  return db
+    .select()
+    .from(publications)
+    .where(and(isAnyOf(publications.classId, classIds), eq(publications.current, true)));
+}

@@ -1,0 +1,71 @@
+import type { SheetContent, SheetUpload } from '@equestrian/core/api/sheets';
+import type { Position } from '@equestrian/core/scoring/vocabulary';
+import { whyNotSubmittable } from '@equestrian/core/sheets/content';
+import { isSpareSheetId, rideOfSheet } from '@equestrian/core/sheets/identity';
+import type { entries } from '../../database/schema/entries';
+import type { ClassInEvent } from '../../policies/organisers';
+import type { TestRow } from '../tests/tests';
+import type { SyncFacts } from './syncFacts';
+
+/** An upload that may be stored, with where it belongs and who judged it. */
+export interface PlacedUpload extends ClassInEvent {
+  upload: SheetUpload;
+  content: SheetContent;
+  position: Position;
+  test: TestRow;
+  /** Absent for a spare sheet. */
+  entry?: typeof entries.$inferSelect;
+  judgeId: string | null;
+  /** Set in place of `judgeId` for a substitute, who is not yet one of the event's judges. */
+  substituteName?: string;
+  isAssignedJudge: boolean;
+}
+
+type Author = Pick<PlacedUpload, 'judgeId' | 'substituteName' | 'isAssignedJudge'>;
+
+const NOT_YOURS = 'This sheet is not for a class and position that you were given.';
+
+function authorOf(
+  facts: SyncFacts,
+  upload: SheetUpload,
+  { theClass, event }: ClassInEvent,
+  position: Position,
+): Author | null {
+  const rights = facts.rightsByEvent.get(event.id);
+  const seats = facts.assignments.filter((seat) => seat.classId === theClass.id && seat.position === position);
+  const assignedId = seats.find(({ active }) => active)?.judgeId ?? null;
+  const judgedBy = (judgeId: string | null): Author => ({
+    judgeId,
+    isAssignedJudge: judgeId !== null && judgeId === assignedId,
+  });
+
+  if (rights?.wholeEvent && upload.judgeId) {
+    return facts.namedJudges.get(upload.judgeId)?.eventId === event.id ? judgedBy(upload.judgeId) : null;
+  }
+  if (rights?.wholeEvent && upload.substituteName) return { ...judgedBy(null), substituteName: upload.substituteName };
+  const ownId = rights?.judgeIds.find((id) => seats.some(({ judgeId }) => judgeId === id));
+  if (ownId) return judgedBy(ownId);
+  return rights?.wholeEvent ? judgedBy(assignedId) : null;
+}
+
+/** Returns the reason when the upload must be refused. */
+export function placeUpload(facts: SyncFacts, upload: SheetUpload): PlacedUpload | string {
+  const spare = isSpareSheetId(upload.id) ? upload.spare : undefined;
+  if (isSpareSheetId(upload.id) && !spare) return 'A spare sheet needs its class, position and bridle number.';
+  const ride = rideOfSheet(upload.id);
+  const entry = ride ? facts.entries.get(ride.entryId) : undefined;
+  const markedAs = spare ?? upload.ride;
+  const inEvent = facts.classes.get((markedAs ?? entry)?.classId ?? '');
+  const position = (spare ?? ride)?.position;
+  if (!inEvent || !position || (!spare && entry?.eventId !== inEvent.event.id)) return NOT_YOURS;
+
+  const author = authorOf(facts, upload, inEvent, position);
+  if (!author) return NOT_YOURS;
+  const test = facts.tests.get((markedAs ?? inEvent.theClass).testId ?? '');
+  if (test?.orgId !== inEvent.event.orgId) return "This sheet's test is not one of the organiser's.";
+
+  const { marks, errors, technicalPenalty, incidents, outcome, outcomeReason, remarks } = upload;
+  const content = { marks, errors, technicalPenalty, incidents, outcome, outcomeReason, remarks };
+  const problem = upload.status === 'submitted' ? whyNotSubmittable(test, content) : null;
+  return problem ?? { ...inEvent, ...author, upload, content, position, test, entry };
+}
