@@ -4,7 +4,7 @@ import type { Db } from '../database/engine';
 import { theRow } from '../database/queries';
 import { server } from '../database/schema/server';
 import { StartError } from '../startError';
-import type { Context } from './context';
+import { timestamp, type Context } from './context';
 
 /** Keeps the demo's well-known passwords and real data apart, in both directions. */
 export async function claimDatabase(db: Db, config: Config): Promise<void> {
@@ -25,6 +25,7 @@ export async function serverIdentity({ db }: Context): Promise<ServerIdentity> {
 export async function health(context: Context): Promise<Health> {
   return {
     status: 'ok',
+    now: timestamp(context),
     ...(await serverIdentity(context)),
     demo: context.config.demo,
     sendsMail: context.mailer !== null,
