@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
+import { OpenInApp } from './components/feedback/OpenInApp';
 import { Overlays } from './components/feedback/Overlays';
 import { ICON_FONT } from './components/primitives/Icon';
 import { FONT_FILES } from './components/theme/typography';
@@ -27,6 +28,7 @@ export function App(): ReactNode {
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ErrorBoundary>
           <Root />
+          <OpenInApp />
           <Overlays />
         </ErrorBoundary>
       </View>

@@ -14,8 +14,7 @@ export function useMeRefresh(): void {
 
 export const useProofEmail = (): Write<void> =>
   useWrite(emailProofLink, { success: 'We have emailed you a new link and code.' });
-export const useProveEmail = (): Write<EmailedSecret> =>
-  useWrite(proveEmail, { success: 'Your email address is confirmed.' });
+export const useProveEmail = (): Write<EmailedSecret> => useWrite(proveEmail);
 export const useChangePassword = (): Write<PasswordChange> => useWrite(changePassword, { success: 'Password saved.' });
 
 export function leave(): void {

@@ -1,4 +1,3 @@
-import { AppPath } from '@equestrian/core/api/common';
 import type {
   EmailedSecret,
   EmailRequest,
@@ -7,6 +6,7 @@ import type {
   Registration,
   TabletSignIn,
 } from '@equestrian/core/api/accounts';
+import { loadDeferred } from '../loadDeferred';
 import { pendingLink } from '../services/pendingLink';
 import {
   emailResetLink,
@@ -21,6 +21,7 @@ import { useWrite, type Write } from './useWrite';
 
 /** The email may be opened on another device, so it carries the link that is waiting here. */
 async function withPendingLink({ email }: EmailRequest): Promise<EmailRequest> {
+  const { AppPath } = await loadDeferred();
   return { email, next: AppPath.safeParse(await pendingLink()).data };
 }
 

@@ -1,8 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import type { StandardSchemaV1 } from '@standard-schema/spec';
 import { useRef, useState } from 'react';
 import { get, useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import type { ZodType } from 'zod';
 import { messageOf, Refusal, type Write } from './useWrite';
+
+/** Any zod schema, without importing zod. */
+export type FormSchema<Values, Parsed> = StandardSchemaV1<Values, Parsed>;
 
 export interface FormStatus {
   submit: () => void;
@@ -17,7 +20,7 @@ export type WriteForm<Values extends FieldValues, Parsed = Values> = FormStatus 
   Pick<UseFormReturn<Values, unknown, Parsed>, 'control' | 'setValue' | 'getValues' | 'reset' | 'setFocus'>;
 
 interface FormOptions<Values, Parsed, Output> {
-  schema: ZodType<Parsed, Values>;
+  schema: FormSchema<Values, Parsed>;
   defaultValues: NoInfer<DefaultValues<Values>>;
   write: Write<NoInfer<Parsed>, Output>;
   onDone?: (output: Output, sent: Parsed) => void;
@@ -30,7 +33,7 @@ export function useWriteForm<Values extends FieldValues, Parsed, Output>({
   write,
   onDone,
 }: FormOptions<Values, Parsed, Output>): WriteForm<Values, Parsed> {
-  const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Parsed>({ resolver: standardSchemaResolver(schema), defaultValues });
   const { control, setValue, getValues, reset, setFocus, setError, handleSubmit, formState } = form;
   const [error, setFormError] = useState<string | null>(null);
   const isSubmitting = useRef(false);
@@ -47,9 +50,10 @@ export function useWriteForm<Values extends FieldValues, Parsed, Output>({
   }
 
   // Without this, a fault in a value that has no field would make the button seem dead.
-  function showUnplaced(errors: object): void {
+  async function showUnplaced(errors: object): Promise<void> {
     if ([...control._names.mount].some((name) => get(errors, name))) return;
-    setFormError(schema.safeParse(getValues()).error?.issues[0]?.message ?? null);
+    const { issues } = await schema['~standard'].validate(getValues());
+    setFormError(issues?.[0]?.message ?? null);
   }
 
   function submit(): void {

@@ -1,12 +1,15 @@
 import { useEffect } from 'react';
 import { useSender } from '../hooks/judging/useSender';
 import { useMeRefresh } from '../hooks/useAccountActions';
+import { usePush } from '../hooks/usePush';
 import { prepareOfflineStart } from '../platform/shell';
+import { useGo } from './useGo';
 
 /** Work that goes on for as long as someone is signed in, whatever the screen. */
 export function Background(): null {
   useMeRefresh();
   useSender();
+  usePush(useGo().path);
   useEffect(() => prepareOfflineStart(), []);
   return null;
 }

@@ -4,16 +4,14 @@ import { ActivityIndicator } from 'react-native';
 import { Breakdown } from '../components/feedback/ErrorBoundary';
 import { useColours } from '../components/theme/useTheme';
 import { useSessionOrNull } from '../hooks/useSession';
+import { loadDeferred, type Deferred } from '../loadDeferred';
 import { onLink } from '../platform/links';
 import { followSignedOut, launch, notePath, useArrival } from '../store/arrival';
 import { usePreferences } from '../store/preferences';
 import { authRouteAt } from './authLinks';
 import { SignedOutApp } from './SignedOutApp';
 
-type SignedIn = typeof import('./SignedInApp');
-
 const isSignInPath = (path: string): boolean => !!authRouteAt(path);
-const loadSignedIn = (): Promise<SignedIn> => import('./SignedInApp');
 
 async function start(): Promise<void> {
   await usePreferences.persist.rehydrate();
@@ -25,7 +23,7 @@ export function Root(): ReactNode {
   const colours = useColours();
   const session = useSessionOrNull();
   const arrival = useArrival((state) => state.arrival);
-  const [signedIn, setSignedIn] = useState<SignedIn>();
+  const [signedIn, setSignedIn] = useState<Deferred>();
   const [failure, setFailure] = useState<string | null>(null);
   const hasSession = !!session;
 
@@ -39,7 +37,7 @@ export function Root(): ReactNode {
   useEffect(() => {
     if (!hasSession) return onLink((path) => void followSignedOut(path, isSignInPath));
     if (!failure)
-      loadSignedIn().then(setSignedIn, () => setFailure('The app could not finish loading. Check your connection.'));
+      loadDeferred().then(setSignedIn, () => setFailure('The app could not finish loading. Check your connection.'));
   }, [hasSession, failure]);
 
   if (failure) return <Breakdown message={failure} onRetry={() => setFailure(null)} />;

@@ -21,6 +21,9 @@ export interface SignedInAppProps {
   onPath: (path: string) => void;
 }
 
+/** Addresses that, for someone signed in, mean their role's first destination. */
+const isHome = (path: string): boolean => /^\/(sign-in|register)?\/?([?#]|$)/.test(path);
+
 /** Everything behind Sign in. In a browser this is the one chunk that loads later. */
 export function SignedInApp({ session, ...props }: SignedInAppProps): ReactNode {
   return (
@@ -40,13 +43,13 @@ function Navigation({ startPath, onPath }: Omit<SignedInAppProps, 'session'>): R
       ROUTES.filter((route) => kind === 'account' || route.role === 'judge' || !route.role),
     );
     const navigation = createNavigationContainerRef<ParamListBase>();
-    const place = startPath === '/' ? null : directory.find(startPath);
+    const place = isHome(startPath) ? null : directory.find(startPath);
     return {
       directory,
       navigation,
       go: createGo(navigation, directory),
       initialState: place ? directory.stateAt(place, role) : directory.homeState(role),
-      isBadLink: !place && startPath !== '/',
+      isBadLink: !place && !isHome(startPath),
     };
   });
   const [screen, setScreen] = useState<string>();
@@ -59,7 +62,7 @@ function Navigation({ startPath, onPath }: Omit<SignedInAppProps, 'session'>): R
     onPath(directory.pathOf(navigation.getRootState()));
   }
 
-  useEffect(() => onLink(go.path), [go]);
+  useEffect(() => onLink((path) => (isHome(path) ? go.home(role) : go.path(path))), [go, role]);
   useEffect(() => {
     if (isBadLink) reportBadLink();
   }, [isBadLink]);

@@ -1,4 +1,4 @@
-import { getStateFromPath, type NavigationState, type PartialState } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type NavigationState, type PartialState } from '@react-navigation/native';
 
 export type AuthParams = {
   SignIn: undefined;
@@ -29,3 +29,6 @@ export function authRouteAt(path: string): AuthRoute | undefined {
     return undefined;
   }
 }
+
+export const authPathOf = ({ name, params }: AuthRoute): string =>
+  getPathFromState({ routes: [{ name, params }] }, AUTH_LINKS);

@@ -1,5 +1,6 @@
-import { EmailRequest } from '@equestrian/core/api/accounts';
+import type { EmailRequest } from '@equestrian/core/api/accounts';
 import type { ReactNode } from 'react';
+import { signInSchema } from '../../hooks/signInSchemas';
 import { useSendsMail } from '../../hooks/useConnection';
 import type { Write } from '../../hooks/useWrite';
 import { useWriteForm } from '../../hooks/useWriteForm';
@@ -17,7 +18,7 @@ export function EmailStep({
   onSent: (email: string) => void;
 }): ReactNode {
   const form = useWriteForm({
-    schema: EmailRequest,
+    schema: signInSchema('EmailRequest'),
     defaultValues: { email: '' },
     write,
     onDone: (_, { email }) => onSent(email),

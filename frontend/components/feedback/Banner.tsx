@@ -53,5 +53,5 @@ export function Banner({ tone = 'info', icon = ICONS[tone], title, message, chil
 
 const styles = StyleSheet.create({
   banner: { padding: space.md, borderRadius: radius.control },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

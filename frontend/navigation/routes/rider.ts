@@ -1,10 +1,30 @@
+import { EntriesScreen } from '../../screens/rider/EntriesScreen';
+import { EntryScreen } from '../../screens/rider/EntryScreen';
+import { EventScreen } from '../../screens/rider/EventScreen';
+import { EventsScreen } from '../../screens/rider/EventsScreen';
 import { HomeScreen } from '../../screens/rider/HomeScreen';
+import { ResultsScreen } from '../../screens/rider/ResultsScreen';
 import type { Routes } from './types';
 
 export interface RiderParams {
   Home: undefined;
+  Events: undefined;
+  Entries: { show?: string } | undefined;
+  Event: { id: string };
+  Entry: { id: string };
+  Results: { classId: string };
 }
 
 export const riderRoutes: Routes<RiderParams> = {
   Home: { path: '', title: 'Home', component: HomeScreen, tab: { label: 'Home', icon: 'home' } },
+  Events: { path: 'events', title: 'Events', component: EventsScreen, tab: { label: 'Events', icon: 'event' } },
+  Entries: {
+    path: 'entries',
+    title: 'My entries',
+    component: EntriesScreen,
+    tab: { label: 'Entries', icon: 'assignment' },
+  },
+  Event: { path: 'event/:id', title: 'Event', component: EventScreen, under: 'Events' },
+  Entry: { path: 'entry/:id', title: 'Entry', component: EntryScreen, under: 'Entries' },
+  Results: { path: 'results/:classId', title: 'Results', component: ResultsScreen },
 };

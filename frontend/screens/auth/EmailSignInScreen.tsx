@@ -1,4 +1,3 @@
-import { EmailedCode, EmailedLink } from '@equestrian/core/api/accounts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { AuthPage } from '../../components/auth/AuthPage';
@@ -7,6 +6,7 @@ import { CODE } from '../../components/auth/fieldKinds';
 import { FormText } from '../../components/forms/fields';
 import { FormError, SubmitButton } from '../../components/forms/submit';
 import { Button } from '../../components/primitives/Button';
+import { signInSchema } from '../../hooks/signInSchemas';
 import { useEmailSignIn, useSignInEmail } from '../../hooks/useSignIn';
 import { useWriteForm } from '../../hooks/useWriteForm';
 import type { AuthParams } from '../../navigation/authLinks';
@@ -26,7 +26,7 @@ export function EmailSignInScreen({ route, navigation }: NativeStackScreenProps<
 
 /** Mail scanners open links, so the token is spent only when the button is pressed. */
 function ByLink({ token, onRestart }: { token: string; onRestart: () => void }): ReactNode {
-  const form = useWriteForm({ schema: EmailedLink, defaultValues: { token }, write: useEmailSignIn() });
+  const form = useWriteForm({ schema: signInSchema('EmailedLink'), defaultValues: { token }, write: useEmailSignIn() });
   return (
     <AuthPage title="Finish signing in" intro="This link signs you in on this device. It works once.">
       <FormError form={form} />
@@ -37,7 +37,11 @@ function ByLink({ token, onRestart }: { token: string; onRestart: () => void }):
 }
 
 function ByCode({ email, onRestart }: { email: string; onRestart: () => void }): ReactNode {
-  const form = useWriteForm({ schema: EmailedCode, defaultValues: { email, code: '' }, write: useEmailSignIn() });
+  const form = useWriteForm({
+    schema: signInSchema('EmailedCode'),
+    defaultValues: { email, code: '' },
+    write: useEmailSignIn(),
+  });
   return (
     <AuthPage title="Check your email" intro={sentTo(email)}>
       <FormText form={form} name="code" {...CODE} />

@@ -1,15 +1,15 @@
-import { Registration } from '@equestrian/core/api/accounts';
 import type { ReactNode } from 'react';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { EMAIL, NEW_PASSWORD } from '../../components/auth/fieldKinds';
 import { FormText } from '../../components/forms/fields';
 import { FormError, SubmitButton } from '../../components/forms/submit';
+import { signInSchema } from '../../hooks/signInSchemas';
 import { useRegister } from '../../hooks/useSignIn';
 import { useWriteForm } from '../../hooks/useWriteForm';
 
 export function RegisterScreen(): ReactNode {
   const form = useWriteForm({
-    schema: Registration,
+    schema: signInSchema('Registration'),
     defaultValues: { name: '', email: '', password: '' },
     write: useRegister(),
   });

@@ -1,4 +1,4 @@
-import { PasswordReset, type EmailedSecret } from '@equestrian/core/api/accounts';
+import type { EmailedSecret } from '@equestrian/core/api/accounts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { AuthPage } from '../../components/auth/AuthPage';
@@ -7,6 +7,7 @@ import { CODE, NEW_PASSWORD } from '../../components/auth/fieldKinds';
 import { FormText } from '../../components/forms/fields';
 import { FormError, SubmitButton } from '../../components/forms/submit';
 import { Button } from '../../components/primitives/Button';
+import { signInSchema } from '../../hooks/signInSchemas';
 import { useResetEmail, useResetPassword } from '../../hooks/useSignIn';
 import { useWriteForm } from '../../hooks/useWriteForm';
 import type { AuthParams } from '../../navigation/authLinks';
@@ -29,7 +30,7 @@ export function ResetPasswordScreen({
 
 function NewPassword({ secret, onRestart }: { secret: EmailedSecret; onRestart: () => void }): ReactNode {
   const form = useWriteForm({
-    schema: PasswordReset,
+    schema: signInSchema('PasswordReset'),
     defaultValues: { secret, password: '' },
     write: useResetPassword(),
   });

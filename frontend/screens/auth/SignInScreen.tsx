@@ -1,4 +1,3 @@
-import { PasswordSignIn } from '@equestrian/core/api/accounts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { AuthPage } from '../../components/auth/AuthPage';
@@ -9,6 +8,7 @@ import { FormError, SubmitButton } from '../../components/forms/submit';
 import { Button } from '../../components/primitives/Button';
 import { List, ListRow } from '../../components/primitives/ListRow';
 import { Column, Row } from '../../components/primitives/Stack';
+import { signInSchema } from '../../hooks/signInSchemas';
 import { useSessionExpired } from '../../hooks/useSession';
 import { usePasswordSignIn } from '../../hooks/useSignIn';
 import { useWriteForm } from '../../hooks/useWriteForm';
@@ -16,7 +16,7 @@ import type { AuthParams } from '../../navigation/authLinks';
 
 export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParams, 'SignIn'>): ReactNode {
   const form = useWriteForm({
-    schema: PasswordSignIn,
+    schema: signInSchema('PasswordSignIn'),
     defaultValues: { email: '', password: '' },
     write: usePasswordSignIn(),
   });

@@ -1,17 +1,17 @@
-import { TabletSignIn } from '@equestrian/core/api/accounts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { CODE } from '../../components/auth/fieldKinds';
 import { FormText } from '../../components/forms/fields';
 import { FormError, SubmitButton } from '../../components/forms/submit';
+import { signInSchema } from '../../hooks/signInSchemas';
 import { useTabletSignIn } from '../../hooks/useSignIn';
 import { useWriteForm } from '../../hooks/useWriteForm';
 import type { AuthParams } from '../../navigation/authLinks';
 
 export function TabletScreen({ route }: NativeStackScreenProps<AuthParams, 'Tablet'>): ReactNode {
   const form = useWriteForm({
-    schema: TabletSignIn,
+    schema: signInSchema('TabletSignIn'),
     defaultValues: { code: route.params?.code ?? '' },
     write: useTabletSignIn(),
   });

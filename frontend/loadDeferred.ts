@@ -1,0 +1,3 @@
+export type Deferred = typeof import('./deferred');
+
+export const loadDeferred = (): Promise<Deferred> => import('./deferred');

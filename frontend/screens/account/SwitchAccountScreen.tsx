@@ -1,0 +1,29 @@
+import { useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useSignOut } from '../../components/account/useSignOut';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Page } from '../../components/layout/Page';
+import { useSession } from '../../hooks/useSession';
+import { authPathOf } from '../../navigation/authLinks';
+import { openAfterSignOut } from '../../store/arrival';
+
+/** A link that signs someone in, opened while someone already is. */
+export function SwitchAccountScreen(): ReactNode {
+  const route = useRoute();
+  const session = useSession();
+  const signOut = useSignOut();
+  const who = session.kind === 'account' ? `as ${session.user.email}` : `to judge ${session.event.name}`;
+  return (
+    <Page title="Already signed in" narrow>
+      <EmptyState
+        icon="switch-account"
+        title={`You are signed in ${who}`}
+        message="To use this link, sign out first."
+        action={{
+          label: 'Sign out and continue',
+          onPress: () => void signOut(() => openAfterSignOut(authPathOf(route))),
+        }}
+      />
+    </Page>
+  );
+}
