@@ -20,12 +20,19 @@ export function freeText(max: number): z.ZodString {
     .overwrite((text) => text.replace(UNSTORABLE, '').normalize('NFC'));
 }
 
+export function optionalLine(max: number): z.ZodString {
+  return freeText(max).overwrite((text) => text.replace(/\s+/g, ' ').trim());
+}
+
 /** One required line, such as a name. */
 export function line(what: string, max = 120): z.ZodString {
-  return freeText(max)
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-    .min(1, `Enter ${what}.`);
+  return optionalLine(max).min(1, `Enter ${what}.`);
 }
+
+/** An http or https address, or "". People leave the scheme off, so "www.example.org" will do. */
+export const WebAddress = optionalLine(500)
+  .overwrite((typed) => (/^[\w-]+\.[^:/]+(\/|$)/.test(typed) ? `https://${typed}` : typed))
+  .regex(/^(https?:\/\/[\w-]+(\.[\w-]+)+(:\d+)?([/?#]\S*)?)?$/i, 'Enter a web address, such as www.example.org.');
 
 export function wholeNumber(min: number, max: number): z.ZodInt {
   const error = `Enter a whole number from ${min} to ${max}.`;

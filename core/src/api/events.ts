@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DISCIPLINES, EVENT_STATUSES } from '../events/status';
 import { PANEL_ROUNDINGS, TIE_BREAKS } from '../scoring/vocabulary';
 import { STATES } from '../time/zones';
-import { Day, freeText, Id, Instant, line, PageQuery, TimeZone, wholeNumber } from './common';
+import { Day, freeText, Id, Instant, line, PageQuery, TimeZone, WebAddress, wholeNumber } from './common';
 
 export const BridleNo = wholeNumber(1, 99_999);
 
@@ -17,6 +17,8 @@ export const EventDetails = z.object({
   startDate: Day,
   endDate: Day,
   bridleStart: BridleNo,
+  /** Where entries are taken, if not in this app. */
+  entryUrl: WebAddress.optional(),
 });
 export type EventDetails = z.infer<typeof EventDetails>;
 
