@@ -1,7 +1,8 @@
 // Exports the web app to dist/web, with a service worker and compressed twins of its files.
 import { execSync } from 'node:child_process';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { createRequire } from 'node:module';
+import { basename, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
@@ -32,6 +33,12 @@ const { warnings } = await generateSW({
   sourcemap: false,
 });
 if (warnings.length > 0) throw new Error(`The app would not start offline: ${warnings.join(' ')}`);
+
+// PDF.js is served as it comes, outside the bundle and the offline copy, so only someone opening a PDF loads it.
+const PDFJS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+for (const part of ['legacy/build/pdf.min.mjs', 'legacy/build/pdf.worker.min.mjs', 'standard_fonts', 'wasm']) {
+  await cp(join(PDFJS, part), join(EXPORTED, 'pdfjs', basename(part)), { recursive: true });
+}
 
 async function compress(file: string): Promise<void> {
   const content = await readFile(file);

@@ -1,5 +1,5 @@
 import type { Page, RefusalReply } from '@equestrian/core/api/common';
-import { SECOND } from '@equestrian/core/time/durations';
+import { MINUTE, SECOND } from '@equestrian/core/time/durations';
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { SERVER_URL } from '../platform/serverAddress';
 import { connection } from './connection';
@@ -7,6 +7,8 @@ import { Refusal, Unreachable } from './errors';
 import { currentSession, expireSession } from './session';
 
 const DEADLINE = 15 * SECOND;
+/** Enough for 25 MB on a weak signal. */
+export const FILE_DEADLINE = 5 * MINUTE;
 const LARGEST_PAGE = 1000;
 
 export const http = create({ baseURL: `${SERVER_URL}/api`, validateStatus: null });
@@ -14,6 +16,8 @@ export const http = create({ baseURL: `${SERVER_URL}/api`, validateStatus: null 
 export interface Call extends AxiosRequestConfig {
   /** In place of the session's token; null sends none. */
   token?: string | null;
+  /** In milliseconds, for a file that needs longer than an ordinary call. */
+  allow?: number;
 }
 
 /** A captive portal or a proxy answers too, but with a page of its own. */
@@ -35,10 +39,14 @@ function goOffline(): never {
 }
 
 /** Resolves with the reply's body, or throws `Refusal` or `Unreachable`. */
-export async function request<Reply>({ token = currentSession()?.token, ...call }: Call): Promise<Reply> {
+export async function request<Reply>({
+  token = currentSession()?.token,
+  allow = DEADLINE,
+  ...call
+}: Call): Promise<Reply> {
   // axios's own time-out measures idle time on iOS, so a trickle of bytes would never trip it.
   const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), DEADLINE);
+  const timer = setTimeout(() => deadline.abort(), allow);
   const headers = { ...call.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   const response = await http
     .request({ ...call, headers, signal: deadline.signal })

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { launchPath } from '../platform/links';
+import { erasePrivateFiles } from '../platform/privateFiles';
 import { forgetLink, pendingLink, rememberLink } from '../services/pendingLink';
 import { readCache } from '../services/readCache';
 import { loadSession, sessionState } from '../services/session';
@@ -49,7 +50,7 @@ async function afterSignOut(expired: boolean): Promise<void> {
   chooseRole(null);
   arrive(null, linkAfterSignOut);
   lastPath = linkAfterSignOut = '/';
-  await Promise.all([readCache.erase(), expired && rememberLink(returnTo)]);
+  await Promise.all([readCache.erase(), erasePrivateFiles(), expired && rememberLink(returnTo)]);
 }
 
 sessionState.subscribe(({ session, expired }, before) => {
@@ -62,6 +63,6 @@ export async function launch(isSignInPath: (path: string) => boolean): Promise<v
   const [session, path] = await Promise.all([loadSession(), launchPath()]);
   if (session) return arrive(session.token, path);
   // The session may have ended in the background.
-  await readCache.erase();
+  await Promise.all([readCache.erase(), erasePrivateFiles()]);
   await followSignedOut(path, isSignInPath);
 }
