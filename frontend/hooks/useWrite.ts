@@ -22,7 +22,7 @@ export const messageOf = (error: unknown): string => (error instanceof Error ? e
 /** A server write. It is never queued or repeated, and it settles once the screen's reads have caught up. */
 export function useWrite<Input = void, Output = unknown>(
   call: (input: Input) => Promise<Output>,
-  { success }: { success?: string } = {},
+  { success, refresh = true }: { success?: string; refresh?: boolean } = {},
 ): Write<Input, Output> {
   const refreshReads = use(RefreshReads);
   const disabled = useIsOffline();
@@ -34,13 +34,13 @@ export function useWrite<Input = void, Output = unknown>(
     return call(input)
       .then(
         async (output) => {
-          await refreshReads();
+          if (refresh) await refreshReads();
           if (success) showToast(success);
           return output;
         },
         (error: unknown) => {
           // A refusal often means that the screen is out of date, and a write that timed out may have happened.
-          void refreshReads();
+          if (refresh) void refreshReads();
           throw error;
         },
       )

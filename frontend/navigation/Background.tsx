@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { useFreshDownloads } from '../hooks/judging/useFreshDownloads';
+import { useDeviceWatch } from '../hooks/judging/useReadiness';
 import { useSender } from '../hooks/judging/useSender';
 import { useMeRefresh } from '../hooks/useAccountActions';
 import { usePush } from '../hooks/usePush';
@@ -9,6 +11,8 @@ import { useGo } from './useGo';
 export function Background(): null {
   useMeRefresh();
   useSender();
+  useFreshDownloads();
+  useDeviceWatch();
   usePush(useGo().path);
   useEffect(() => prepareOfflineStart(), []);
   return null;

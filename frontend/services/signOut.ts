@@ -21,6 +21,12 @@ export async function revokeOldTokens(): Promise<void> {
   }
 }
 
+/** Ends a session that this device no longer needs, now or when the server is next reached. */
+export async function revokeToken(token: string): Promise<void> {
+  await keepUnrevoked([...(await unrevokedTokens()), token]);
+  void revokeOldTokens();
+}
+
 /** Works with no network, and leaves judging sheets where they are. */
 export async function signOut(): Promise<void> {
   const session = currentSession();

@@ -1,5 +1,14 @@
+import { JudgeHomeScreen } from '../../screens/judge/JudgeHomeScreen';
+import { RunningOrderScreen } from '../../screens/judge/RunningOrderScreen';
 import type { Routes } from './types';
 
-export type JudgeParams = Record<never, never>;
+export interface JudgeParams {
+  JudgeHome: undefined;
+  RunningOrder: { eventId: string; classId?: string };
+  Sheet: { folderId: string; sheetId: string };
+}
 
-export const judgeRoutes: Routes<JudgeParams> = {};
+export const judgeRoutes: Routes<Omit<JudgeParams, 'Sheet'>> = {
+  JudgeHome: { path: 'judge', title: 'Judging', component: JudgeHomeScreen, tab: { label: 'Judging', icon: 'gavel' } },
+  RunningOrder: { path: 'judge/:eventId', title: 'Running order', component: RunningOrderScreen, under: 'JudgeHome' },
+};

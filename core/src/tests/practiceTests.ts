@@ -1,7 +1,7 @@
-import type { NewTest } from '@equestrian/core/api/tests';
-import { PENALTY_PRESETS } from '@equestrian/core/scoring/presets';
+import type { NewTest } from '../api/tests';
+import { PENALTY_PRESETS } from '../scoring/presets';
 
-// Written for the demo: the wording of official tests is copyright. A row that ends in " x2" counts double.
+// Written for this app: the wording of official tests is copyright. A row that ends in " x2" counts double.
 const COLLECTIVES = [
   'Paces: regular, free and unhurried',
   'Energy: willing to go forward, with a swinging back',

@@ -1,0 +1,35 @@
+import { MINUTE } from '@equestrian/core/time/durations';
+import { useEffect } from 'react';
+import { onNetworkHint } from '../../platform/networkHints';
+import { useDeviceChecks } from '../../store/deviceChecks';
+import { checkDevice } from './checkDevice';
+import { deviceFindings, storageFindings, type Finding } from './findings';
+import { useStorageState } from './useFolders';
+import { useOwnFolders } from './useOwnFolders';
+
+const CHECK_EVERY = 5 * MINUTE;
+
+/** How fit the device is for judging; null while that is first being found out. */
+export function useDeviceFindings(): Finding[] | null {
+  const checks = useDeviceChecks((state) => state.checks);
+  const met = storageFindings(useStorageState());
+  return checks && [...met, ...deviceFindings(checks).filter(({ id }) => !met.some((each) => each.id === id))];
+}
+
+export const useStartsOffline = (): boolean => useDeviceChecks(({ checks }) => checks?.offlineStart === 'ready');
+
+/** Keeps checking for as long as the judge has an event on the device. */
+export function useDeviceWatch(): void {
+  const isJudging = useOwnFolders().length > 0;
+  useEffect(() => {
+    if (!isJudging) return;
+    const check = (): void => void checkDevice();
+    const timer = setInterval(check, CHECK_EVERY);
+    const stopListening = onNetworkHint(check);
+    check();
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
+  }, [isJudging]);
+}
