@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -35,6 +36,7 @@ export async function addRoutes(server: FastifyInstance, context: Context): Prom
     },
   });
   await server.register(rateLimit, { global: false });
+  await server.register(multipart);
   await server.register(compress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
   await server.register(swagger, {
     transform: jsonSchemaTransform,

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts';
 import { entryRoutes } from './entries';
 import { eventRoutes } from './events';
+import { importRoutes } from './imports';
 import { judgeRoutes } from './judges';
 import { notificationRoutes } from './notifications';
 import { organisationRoutes } from './organisations';
@@ -13,6 +14,7 @@ export const API_ROUTES = [
   accountRoutes,
   entryRoutes,
   eventRoutes,
+  importRoutes,
   judgeRoutes,
   notificationRoutes,
   organisationRoutes,
