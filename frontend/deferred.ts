@@ -3,3 +3,4 @@
 export * as accountSchemas from '@equestrian/core/api/accounts';
 export { AppPath } from '@equestrian/core/api/common';
 export { SignedInApp } from './navigation/SignedInApp';
+export { SharedTablet } from './components/judge/SharedTablet';

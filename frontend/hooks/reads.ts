@@ -22,7 +22,7 @@ export const createReads = (): QueryClient =>
   });
 
 function ownerOf(session: Session): string {
-  const who = session.kind === 'account' ? session.user.id : `${session.event.id}/${session.judge?.id}`;
+  const who = session.kind === 'tablet' ? `${session.event.id}/${session.judge?.id}` : session.user.id;
   return `${session.server.serverId}/${who}`;
 }
 

@@ -2,7 +2,7 @@ import { usePreferences, type AppRole } from '../store/preferences';
 import { useSession, type Session } from './useSession';
 
 function likelyRole(session: Session): AppRole {
-  if (session.kind === 'tablet') return 'judge';
+  if (session.kind !== 'account') return 'judge';
   const held = session.memberships.map(({ role }) => role);
   if (held.includes('admin')) return 'organiser';
   return held.includes('judge') ? 'judge' : 'rider';

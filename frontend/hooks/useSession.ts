@@ -28,3 +28,7 @@ export const useSessionExpired = (): boolean => useStore(sessionState, ({ expire
 export function useHoldSession(): void {
   useEffect(() => holdSession(), []);
 }
+
+/** The name of whoever the session is for. */
+export const holderOf = (session: Session): string =>
+  session.kind === 'tablet' ? (session.judge?.name ?? 'Event tablet') : session.user.name;

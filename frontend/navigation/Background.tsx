@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useFreshDownloads } from '../hooks/judging/useFreshDownloads';
 import { useDeviceWatch } from '../hooks/judging/useReadiness';
 import { useSender } from '../hooks/judging/useSender';
+import { useLockAcrossTabs } from '../hooks/judging/useTabletLock';
 import { useMeRefresh } from '../hooks/useAccountActions';
 import { usePush } from '../hooks/usePush';
 import { prepareOfflineStart } from '../platform/shell';
@@ -13,6 +14,7 @@ export function Background(): null {
   useSender();
   useFreshDownloads();
   useDeviceWatch();
+  useLockAcrossTabs();
   usePush(useGo().path);
   useEffect(() => prepareOfflineStart(), []);
   return null;

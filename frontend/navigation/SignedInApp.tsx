@@ -11,7 +11,7 @@ import { Container } from './Container';
 import { createGo, reportBadLink } from './createGo';
 import { Directory } from './links';
 import { RootStack } from './RootStack';
-import { ROUTES } from './routes/table';
+import { mayOpen, ROUTES } from './routes/table';
 import { GoContext } from './useGo';
 
 export interface SignedInAppProps {
@@ -39,9 +39,7 @@ function Navigation({ startPath, onPath }: Omit<SignedInAppProps, 'session'>): R
   const { kind } = useSession();
   const role = useRole();
   const [{ directory, navigation, go, initialState, isBadLink }] = useState(() => {
-    const directory = new Directory(
-      ROUTES.filter((route) => kind === 'account' || route.role === 'judge' || !route.role),
-    );
+    const directory = new Directory(ROUTES.filter((route) => mayOpen(kind, route)));
     const navigation = createNavigationContainerRef<ParamListBase>();
     const place = isHome(startPath) ? null : directory.find(startPath);
     return {

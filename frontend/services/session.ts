@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { lockedJudges, lockIdOf, lockOf } from './lockedJudges';
 import { eraseSession, readStoredSession, storeIdentity, storeSession, type Session } from './sessionStorage';
 
 export interface SessionState {
@@ -13,7 +14,9 @@ export const currentSession = (): Session | null => sessionState.getState().sess
 
 /** Brings the stored session into memory, for the app or for the background task. Needs no network. */
 export async function loadSession(): Promise<Session | null> {
-  if (!currentSession()) sessionState.setState({ session: await readStoredSession() });
+  const session = currentSession() ?? (await readStoredSession());
+  // Someone may have signed in during the read.
+  if (!currentSession()) sessionState.setState({ session });
   return currentSession();
 }
 
@@ -35,6 +38,8 @@ export async function reviseSession(token: string, change: (session: Session) =>
 export async function endSession({ expired }: { expired: boolean }): Promise<void> {
   const session = currentSession();
   if (!session) return;
+  // A PIN must not reopen a session that the server has ended.
+  if (expired && (await lockOf(session))) await lockedJudges.remove(lockIdOf(session));
   await eraseSession(session.token);
   if (currentSession()?.token === session.token) sessionState.setState({ session: null, expired });
 }

@@ -4,7 +4,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { secrets } from '../platform/secrets';
 
 export type Session = { token: string; server: ServerIdentity } & (
-  ({ kind: 'account' } & Me) | ({ kind: 'tablet' } & TabletSession)
+  | ({ kind: 'account' } & Me)
+  | ({ kind: 'tablet' } & TabletSession)
+  /** An account reopened by a PIN on a shared tablet, for judging only. */
+  | { kind: 'pin'; user: Pick<Me['user'], 'id' | 'name'> }
 );
 
 const TOKEN = 'session.token';

@@ -1,6 +1,7 @@
 import { secrets } from '../platform/secrets';
 import { api } from './client';
 import { Refusal } from './errors';
+import { lockedJudges, lockIdOf } from './lockedJudges';
 import { currentSession, endSession } from './session';
 
 const UNREVOKED = 'session.unrevoked';
@@ -27,11 +28,13 @@ export async function revokeToken(token: string): Promise<void> {
   void revokeOldTokens();
 }
 
-/** Works with no network, and leaves judging sheets where they are. */
+/** Works with no network. It takes away the judge's PIN, and leaves judging sheets where they are. */
 export async function signOut(): Promise<void> {
   const session = currentSession();
   if (!session) return;
-  await keepUnrevoked([...(await unrevokedTokens()), session.token]);
+  const locked = await lockedJudges.get(lockIdOf(session));
+  await keepUnrevoked([...new Set([...(await unrevokedTokens()), session.token, (locked?.session ?? session).token])]);
+  if (locked) await lockedJudges.remove(locked.id);
   await endSession({ expired: false });
   void revokeOldTokens();
 }

@@ -24,8 +24,8 @@ export function ReadyCheck({ events }: { events: JudgeEvent[] }): ReactNode {
   const device = useDeviceFindings();
   const check = useDeviceWrite(checkDevice);
   useEffect(() => void checkDevice(), []);
-  const findings = [...events.map(downloadFinding), ...(device ?? [])];
-  const levels: string[] = [...findings.map(({ level }) => level), ...(device ? [] : ['pending'])];
+  const findings = [...events.map(downloadFinding), ...device];
+  const levels: string[] = findings.map(({ level }) => level);
   const [, { verdict } = LEVELS.passed] = Object.entries(LEVELS).find(([level]) => levels.includes(level)) ?? [];
   return (
     <Card role="group" aria-label="Ready for the day check">
@@ -53,6 +53,6 @@ export function ReadyCheck({ events }: { events: JudgeEvent[] }): ReactNode {
 /** The check's failures alone, for screens where the judge is at work. */
 export function DeviceTrouble(): ReactNode {
   return useDeviceFindings()
-    ?.filter(({ level }) => level === 'failed')
+    .filter(({ level }) => level === 'failed')
     .map(({ id, title, advice }) => <Banner key={id} tone="error" title={title} message={advice} />);
 }

@@ -15,3 +15,9 @@ export const useFolders = (): Folder[] => useSyncExternalStore(watchOverview, ()
 
 export const useFolder = (folderId: string): Folder | null =>
   useSyncExternalStore(watchOverview, () => judging.store.folder(folderId));
+
+/** Whether there may be sheets to export. */
+export function useHoldsEvents(): boolean {
+  const { unreadable } = useStorageState();
+  return useFolders().length + unreadable > 0;
+}

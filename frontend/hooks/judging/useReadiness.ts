@@ -9,11 +9,14 @@ import { useOwnFolders } from './useOwnFolders';
 
 const CHECK_EVERY = 5 * MINUTE;
 
-/** How fit the device is for judging; null while that is first being found out. */
-export function useDeviceFindings(): Finding[] | null {
+const CHECKING: Finding = { id: 'checking', level: 'pending', title: 'Checking this device' };
+
+/** How fit the device is for judging. */
+export function useDeviceFindings(): Finding[] {
   const checks = useDeviceChecks((state) => state.checks);
   const met = storageFindings(useStorageState());
-  return checks && [...met, ...deviceFindings(checks).filter(({ id }) => !met.some((each) => each.id === id))];
+  const tried = checks ? deviceFindings(checks) : [CHECKING];
+  return [...met, ...tried.filter(({ id }) => !met.some((each) => each.id === id))];
 }
 
 export const useStartsOffline = (): boolean => useDeviceChecks(({ checks }) => checks?.offlineStart === 'ready');

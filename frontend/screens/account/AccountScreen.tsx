@@ -10,7 +10,7 @@ import { Choices, type Option } from '../../components/primitives/Choices';
 import { List, ListRow } from '../../components/primitives/ListRow';
 import { Pill } from '../../components/primitives/Pill';
 import { useIsWide } from '../../components/theme/useTheme';
-import { useSession } from '../../hooks/useSession';
+import { holderOf, useSession } from '../../hooks/useSession';
 import { chooseTheme, usePreferences, type ThemeChoice } from '../../store/preferences';
 
 const THEMES: Option<ThemeChoice>[] = [
@@ -27,12 +27,16 @@ export function AccountScreen(): ReactNode {
   const [isChangingPassword, setChangingPassword] = useState(false);
   return (
     <Page title="Account" narrow>
-      {session.kind === 'tablet' ? (
+      {session.kind !== 'account' ? (
         <List>
           <ListRow
             icon="tablet-mac"
-            title={session.judge?.name ?? 'Event tablet'}
-            subtitle={`Signed in by tablet code for ${session.event.name}`}
+            title={holderOf(session)}
+            subtitle={
+              session.kind === 'tablet'
+                ? `Signed in by tablet code for ${session.event.name}`
+                : 'Opened with a PIN, for judging only. For the rest of your account, lock the tablet and sign in.'
+            }
           />
         </List>
       ) : (

@@ -9,6 +9,7 @@ import { Button } from '../../components/primitives/Button';
 import { List, ListRow } from '../../components/primitives/ListRow';
 import { Column, Row } from '../../components/primitives/Stack';
 import { signInSchema } from '../../hooks/signInSchemas';
+import { useJudgingOnDevice } from '../../hooks/useJudgingOnDevice';
 import { useSessionExpired } from '../../hooks/useSession';
 import { usePasswordSignIn } from '../../hooks/useSignIn';
 import { useWriteForm } from '../../hooks/useWriteForm';
@@ -21,15 +22,16 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParams, 
     write: usePasswordSignIn(),
   });
   const hasExpired = useSessionExpired();
+  const TabletList = useJudgingOnDevice()?.SharedTablet ?? List;
   const tabletCode = (
-    <List>
+    <TabletList>
       <ListRow
         icon="tablet-mac"
         title="Judging today?"
         subtitle="Enter a tablet code"
         onPress={() => navigation.navigate('Tablet')}
       />
-    </List>
+    </TabletList>
   );
   return (
     <AuthPage isFirst title="Sign in" intro="Your entries, results and events, in one place." lead={tabletCode}>

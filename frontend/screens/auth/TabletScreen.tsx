@@ -4,6 +4,7 @@ import { AuthPage } from '../../components/auth/AuthPage';
 import { CODE } from '../../components/auth/fieldKinds';
 import { FormText } from '../../components/forms/fields';
 import { FormError, SubmitButton } from '../../components/forms/submit';
+import { HomeScreenNotice } from '../../components/judge/HomeScreenNotice';
 import { signInSchema } from '../../hooks/signInSchemas';
 import { useTabletSignIn } from '../../hooks/useSignIn';
 import { useWriteForm } from '../../hooks/useWriteForm';
@@ -20,6 +21,7 @@ export function TabletScreen({ route }: NativeStackScreenProps<AuthParams, 'Tabl
       title="Set up this tablet"
       intro="Type the code from the event office. You need no account, but do this while you have signal."
     >
+      <HomeScreenNotice />
       <FormText
         form={form}
         name="code"

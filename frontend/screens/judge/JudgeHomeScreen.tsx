@@ -4,6 +4,7 @@ import { Loaded } from '../../components/feedback/Loaded';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { EventCard } from '../../components/judge/EventCard';
 import { ExportRow } from '../../components/judge/ExportRow';
+import { LockButton } from '../../components/judge/LockButton';
 import { Outbox } from '../../components/judge/Outbox';
 import { DeviceTrouble, ReadyCheck } from '../../components/judge/ReadyCheck';
 import { Page } from '../../components/layout/Page';
@@ -13,9 +14,9 @@ import { Section } from '../../components/primitives/Section';
 import { Column, Row } from '../../components/primitives/Stack';
 import { useIsWide } from '../../components/theme/useTheme';
 import { startPractice } from '../../hooks/judging/practice';
-import { useFolders, useStorageState } from '../../hooks/judging/useFolders';
+import { useHoldsEvents, useStorageState } from '../../hooks/judging/useFolders';
 import { isOver, useJudgeEvents } from '../../hooks/judging/useJudgeEvents';
-import { useSession } from '../../hooks/useSession';
+import { holderOf, useSession } from '../../hooks/useSession';
 import { useGo } from '../../navigation/useGo';
 
 const NO_EVENTS = (
@@ -30,13 +31,14 @@ export function JudgeHomeScreen(): ReactNode {
   const go = useGo();
   const session = useSession();
   const isWide = useIsWide();
-  const { phase, unreadable } = useStorageState();
-  const holdsSheets = useFolders().length > 0 || unreadable > 0;
+  const { phase } = useStorageState();
+  const holdsEvents = useHoldsEvents();
   const { events, read } = useJudgeEvents();
+  const own = events.flatMap(({ folder }) => folder ?? []);
   const coming = events.filter(({ event }) => !isOver(event));
   const past = events.filter(({ event, folder }) => isOver(event) && (folder || event.status !== 'completed'));
   const cards = (list: typeof events): ReactNode => list.map((each) => <EventCard key={each.event.id} {...each} />);
-  const name = session.kind === 'tablet' ? (session.judge?.name ?? 'Event tablet') : session.user.name;
+  const name = holderOf(session);
 
   if (phase === 'opening')
     return (
@@ -48,7 +50,7 @@ export function JudgeHomeScreen(): ReactNode {
     <Page title="Judging" subtitle={name}>
       {!isWide && <RoleSwitcher />}
       {coming.length === 0 && <DeviceTrouble />}
-      <Outbox own={events.flatMap(({ folder }) => folder ?? [])} />
+      <Outbox own={own} />
       <Row wrap gap="lg" align="flex-start">
         <Column gap="lg" style={{ flexGrow: 3, flexShrink: 1, flexBasis: 440 }}>
           {cards(coming)}
@@ -70,7 +72,8 @@ export function JudgeHomeScreen(): ReactNode {
                 onPress={() => go.to('Sheet', startPractice())}
               />
             )}
-            {holdsSheets && <ExportRow />}
+            {own.length > 0 && <LockButton shape="row" />}
+            {holdsEvents && <ExportRow />}
           </List>
         </Column>
       </Row>

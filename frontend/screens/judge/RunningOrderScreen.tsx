@@ -5,6 +5,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { HandOverDialog } from '../../components/judge/HandOverDialog';
+import { LockButton } from '../../components/judge/LockButton';
 import { NextRider } from '../../components/judge/NextRider';
 import { DeviceTrouble } from '../../components/judge/ReadyCheck';
 import { RideList } from '../../components/judge/RideList';
@@ -79,7 +80,12 @@ function RunningOrder({ folder, classId: wantedClassId }: { folder: OwnFolder; c
       title="Running order"
       subtitle={`${judge.name} · ${event.name}`}
       scroll={false}
-      actions={!isWide && tools.map((tool) => <IconButton key={tool.label} {...tool} />)}
+      actions={
+        <>
+          {!isWide && tools.map((tool) => <IconButton key={tool.label} {...tool} />)}
+          {isWide && <LockButton shape="round" />}
+        </>
+      }
       footer={next && <NextRider sheet={next} zone={event.timezone} />}
     >
       <DeviceTrouble />
