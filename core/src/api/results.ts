@@ -59,3 +59,11 @@ export const PublishRequest = z.object({
   fingerprint: z.string().max(100).optional(),
 });
 export type PublishRequest = z.infer<typeof PublishRequest>;
+
+/** How far a class's judging and publishing have come. */
+export const ClassProgress = ResultsReview.pick({
+  changedSincePublished: true,
+  openFlags: true,
+  missingSheets: true,
+}).extend({ classId: Id, sheetsIn: z.int(), publication: ClassResults.shape.publication });
+export type ClassProgress = z.infer<typeof ClassProgress>;

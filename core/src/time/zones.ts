@@ -62,3 +62,15 @@ export const formatDay = (day: string): string => formatInTimeZone(`${day}T00:00
 export function formatDays(startDate: string, endDate: string): string {
   return startDate === endDate ? formatDay(startDate) : `${formatDay(startDate)} to ${formatDay(endDate)}`;
 }
+
+/** Only a suggestion: Broken Hill, Eucla and Lord Howe Island differ from their states. */
+export const USUAL_ZONES: Record<AustralianState, Zone> = {
+  ACT: 'Australia/Sydney',
+  NSW: 'Australia/Sydney',
+  NT: 'Australia/Darwin',
+  QLD: 'Australia/Brisbane',
+  SA: 'Australia/Adelaide',
+  TAS: 'Australia/Hobart',
+  VIC: 'Australia/Melbourne',
+  WA: 'Australia/Perth',
+};

@@ -1,4 +1,5 @@
 import type { Assignment } from '@equestrian/core/api/judges';
+import { searchRides } from '@equestrian/core/events/rideSearch';
 import type { Folder } from './folder';
 import type { SheetSummary } from './view';
 
@@ -36,18 +37,5 @@ export function progressOf(sheets: SheetSummary[]): { submitted: number; rides: 
   return { submitted: expected.filter(isSubmitted).length, rides: expected.length };
 }
 
-const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
-/** Digits find bridle numbers that start with them, the exact one first. Anything else finds a horse or rider. */
-export function searchSheets(sheets: SheetSummary[], typed: string): SheetSummary[] {
-  const wanted = folded(typed.trim());
-  const number = /^#?0*(\d+)$/.exec(wanted)?.[1];
-  if (!number) return sheets.filter(({ ride }) => folded(`${ride.horseName} ${ride.riderName}`).includes(wanted));
-  const isExact = ({ ride }: SheetSummary): boolean => ride.bridleNo === Number(number);
-  const longer = sheets.filter((sheet) => !isExact(sheet) && String(sheet.ride.bridleNo).startsWith(number));
-  return [...sheets.filter(isExact), ...longer];
-}
+export const searchSheets = (sheets: SheetSummary[], typed: string): SheetSummary[] =>
+  searchRides(sheets, typed, ({ ride }) => ride);

@@ -1,5 +1,6 @@
-import { IdParams } from '@equestrian/core/api/common';
-import { ClassResults, PublishRequest, ResultsQuery } from '@equestrian/core/api/results';
+import { IdParams, pageOf } from '@equestrian/core/api/common';
+import { ClassProgress, ClassResults, PublishRequest, ResultsQuery } from '@equestrian/core/api/results';
+import { listProgress } from '../../services/results/progress';
 import { setPublished } from '../../services/results/publish';
 import { readResults } from '../../services/results/readResults';
 import type { Context } from '../../services/context';
@@ -19,6 +20,18 @@ export function resultRoutes(api: Api, context: Context): void {
       },
     },
     (request) => readResults(context, accountOf(request), request.params.id, request.query.published),
+  );
+  api.get(
+    '/events/:id/progress',
+    {
+      config: ACCOUNT,
+      schema: {
+        summary: "Each class's sheets, flags and publication",
+        params: IdParams,
+        response: { 200: pageOf(ClassProgress) },
+      },
+    },
+    (request) => listProgress(context, accountOf(request), request.params.id),
   );
   api.post(
     '/results/publish',

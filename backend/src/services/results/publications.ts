@@ -11,3 +11,7 @@ export async function currentPublications({ db }: Context, classIds: string[]): 
     .from(publications)
     .where(and(isAnyOf(publications.classId, classIds), eq(publications.current, true)));
 }
+
+export function hasChangedSince(publication: Publication | null, live: { fingerprint: string }): boolean {
+  return publication !== null && publication.fingerprint !== live.fingerprint;
+}

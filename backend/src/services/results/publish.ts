@@ -1,5 +1,5 @@
 import type { ClassResults, PublishRequest } from '@equestrian/core/api/results';
-import { plural } from '@equestrian/core/text/plural';
+import { gapsIn, hasAnyResult } from '@equestrian/core/events/publishing';
 import { eq } from 'drizzle-orm';
 import { publications } from '../../database/schema/results';
 import { tellRiders } from '../../listeners/resultsChanged';
@@ -19,17 +19,10 @@ function checkPublishable(live: LiveResults, { provisional, fingerprint }: Publi
       'The results changed while you were looking at them. Check them, then publish again.',
     );
   }
-  if (live.rows.every(({ outcome }) => outcome === null))
-    throw conflict('no-results', 'There are no results to publish yet.');
-  const gaps = [
-    live.missingSheets && plural(live.missingSheets, 'missing sheet'),
-    live.openFlags && plural(live.openFlags, 'open flag'),
-  ];
-  if (!provisional && gaps.some(Boolean)) {
-    throw conflict(
-      'results-incomplete',
-      `This class has ${gaps.filter(Boolean).join(' and ')}. Sort that out, or publish as provisional.`,
-    );
+  if (!hasAnyResult(live.rows)) throw conflict('no-results', 'There are no results to publish yet.');
+  const gaps = gapsIn(live);
+  if (!provisional && gaps) {
+    throw conflict('results-incomplete', `This class has ${gaps}. Sort that out, or publish as provisional.`);
   }
 }
 

@@ -4,7 +4,7 @@ import { findClass, isAdmin, type ClassInEvent } from '../../policies/organisers
 import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 import { collateLive } from './collation';
-import { currentPublications } from './publications';
+import { currentPublications, hasChangedSince } from './publications';
 import { withNames } from './withNames';
 
 function headingOf({ theClass, event }: ClassInEvent): Pick<ClassResults, 'classId' | 'className' | 'event'> {
@@ -26,7 +26,7 @@ export async function publishedResults(context: Context, inEvent: ClassInEvent):
 export async function organiserResults(context: Context, inEvent: ClassInEvent): Promise<ClassResults> {
   const [publication = null] = await currentPublications(context, [inEvent.theClass.id]);
   const { positions, rows, ...review } = await collateLive(context, inEvent.theClass);
-  const changedSincePublished = publication !== null && publication.fingerprint !== review.fingerprint;
+  const changedSincePublished = hasChangedSince(publication, review);
   return {
     ...headingOf(inEvent),
     publication,
