@@ -1,5 +1,12 @@
 import { DAY, SECOND } from '@equestrian/core/time/durations';
-import { dehydrate, hydrate, onlineManager, QueryClient, type DehydratedState } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type DehydratedState,
+} from '@tanstack/react-query';
 import { onNetworkHint } from '../platform/networkHints';
 import { connection } from '../services/connection';
 import { readCache } from '../services/readCache';
@@ -16,8 +23,12 @@ type SavedRead = DehydratedState['queries'][number];
 
 export const createReads = (): QueryClient =>
   new QueryClient({
+    // Withdrawn results must not come back from memory when the signal drops.
+    queryCache: new QueryCache({
+      onError: (error, read) => isGone(error) && read.setState({ data: undefined, dataUpdatedAt: 0 }),
+    }),
     defaultOptions: {
-      queries: { retry: false, gcTime: KEEP_FOR, staleTime: 2 * SECOND, refetchOnReconnect: 'always' },
+      queries: { retry: false, gcTime: Infinity, staleTime: 2 * SECOND, refetchOnReconnect: 'always' },
     },
   });
 
@@ -26,11 +37,10 @@ function ownerOf(session: Session): string {
   return `${session.server.serverId}/${who}`;
 }
 
-/** The newest answers that fit. One that failed to refresh is kept, unless the server said that it is gone. */
+/** The newest answers that fit. One that failed to refresh is kept. */
 function worthKeeping(client: QueryClient): SavedRead[] {
   const { queries } = dehydrate(client, {
-    shouldDehydrateQuery: ({ state }) =>
-      state.data !== undefined && !isGone(state.error) && state.dataUpdatedAt > Date.now() - KEEP_FOR,
+    shouldDehydrateQuery: ({ state }) => state.data !== undefined && state.dataUpdatedAt > Date.now() - KEEP_FOR,
   });
   let room = CACHE_LIMIT;
   return queries

@@ -38,20 +38,25 @@ export function useWriteForm<Values extends FieldValues, Parsed, Output>({
   const [error, setFormError] = useState<string | null>(null);
   const isSubmitting = useRef(false);
 
-  const isOnScreen = (name: string): boolean => control._names.mount.has(name);
+  const namesOnScreen = (): Path<Values>[] => [...control._names.mount] as Path<Values>[];
+
+  /** The server may name a nested field by its last part alone. */
+  const fieldFor = (key: string): Path<Values> | undefined =>
+    namesOnScreen().find((name) => name === key) ?? namesOnScreen().find((name) => name.endsWith(`.${key}`));
 
   function showRefusal(failure: unknown): void {
-    const fields = Object.entries(failure instanceof Refusal ? failure.fields : {});
-    const placed = fields.filter(([name]) => isOnScreen(name));
-    placed.forEach(([name, message], index) =>
-      setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
-    );
-    if (placed.length === 0 || placed.length < fields.length) setFormError(messageOf(failure));
+    const faults = Object.entries(failure instanceof Refusal ? failure.fields : {});
+    if (faults.length === 0) setFormError(messageOf(failure));
+    faults.forEach(([key, message], index) => {
+      const name = fieldFor(key);
+      if (name) setError(name, { message }, { shouldFocus: index === 0 });
+      else setFormError(message);
+    });
   }
 
   // Without this, a fault in a value that has no field would make the button seem dead.
   async function showUnplaced(errors: object): Promise<void> {
-    if ([...control._names.mount].some((name) => get(errors, name))) return;
+    if (namesOnScreen().some((name) => get(errors, name))) return;
     const { issues } = await schema['~standard'].validate(getValues());
     setFormError(issues?.[0]?.message ?? null);
   }

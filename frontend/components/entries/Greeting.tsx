@@ -1,6 +1,6 @@
 import type { OwnEntry } from '@equestrian/core/api/entries';
 import { agendaOf } from '@equestrian/core/events/agenda';
-import { labelledDateTime } from '@equestrian/core/time/zones';
+import { calendarDay, formatDay, labelledTime } from '@equestrian/core/time/zones';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useSession';
@@ -26,12 +26,12 @@ export function Greeting({ entries }: { entries: OwnEntry[] }): ReactNode {
           </Text>
           <Text variant={isWide ? 'headline' : 'title'}>
             {next?.startTime
-              ? `You ride ${labelledDateTime(next.startTime, next.event.timezone)}`
+              ? `You ride at ${labelledTime(next.startTime, next.event.timezone)}`
               : 'Your rides and results'}
           </Text>
           <Text variant="small" colour="muted">
-            {next
-              ? `${next.className} on ${next.horseName}, ${next.arena}`
+            {next?.startTime
+              ? `${formatDay(calendarDay(next.startTime, next.event.timezone))} · ${next.className} on ${next.horseName}, ${next.arena}`
               : 'Times, bridle numbers and placings, as soon as they are out.'}
           </Text>
         </Column>

@@ -63,7 +63,7 @@ export function DialogFrame({
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {footer && (
+            {!!footer && (
               <Row wrap justify="flex-end" style={styles.footer}>
                 {footer}
               </Row>

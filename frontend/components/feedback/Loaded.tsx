@@ -14,9 +14,9 @@ interface LoadedProps<Data> {
 
 /** A read's loading, offline and error states, or its content. The last answer stays up while the server is away. */
 export function Loaded<Data>({ read, skeleton = <Skeleton />, missing, children }: LoadedProps<Data>): ReactNode {
-  const { data, error, isPaused, refetch } = read;
+  const { data, error, isPaused, isPlaceholderData, refetch } = read;
   if (missing && isGone(error)) return missing;
-  if (data !== undefined && !isGone(error)) return children(data);
+  if (data !== undefined && !(isPlaceholderData && isPaused)) return children(data);
   if (isPaused) {
     return (
       <EmptyState

@@ -41,7 +41,9 @@ export function ResultsTable({ results: { rows, positions }, note, onPressRow }:
     const extra = note?.(row);
     return (
       <>
-        <PlaceBadge place={row.place} isShared={isShared(row)} />
+        <View style={{ alignSelf: 'flex-start' }}>
+          <PlaceBadge place={row.place} isShared={isShared(row)} />
+        </View>
         <Column gap="xs" grow>
           <Row>
             <Column gap="none" grow>

@@ -6,6 +6,7 @@ import { EntryCards, NoEntries } from '../../components/entries/EntryCards';
 import { Greeting } from '../../components/entries/Greeting';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Page } from '../../components/layout/Page';
+import { Grid } from '../../components/primitives/Grid';
 import { Section } from '../../components/primitives/Section';
 import { useOwnEntries } from '../../hooks/useEntries';
 import { useGo } from '../../navigation/useGo';
@@ -44,9 +45,9 @@ function Agenda({ entries }: { entries: OwnEntry[] }): ReactNode {
       </Section>
     );
   return (
-    <>
+    <Grid minWidth={440}>
       {section('Upcoming entries', 'upcoming', upcoming)}
       {section('Latest results', 'past', judged)}
-    </>
+    </Grid>
   );
 }

@@ -24,7 +24,11 @@ const UNPUBLISHED = (
 export function ResultsScreen({ params }: ScreenProps<'Results'>): ReactNode {
   const results = usePublishedResults(params.classId);
   return (
-    <Page title={results.data?.className ?? 'Results'} subtitle={results.data?.event.name}>
+    <Page
+      title={results.data?.className ?? 'Results'}
+      subtitle={results.data?.event.name}
+      narrow={(results.data?.positions.length ?? 0) <= 2}
+    >
       <Loaded read={results} missing={UNPUBLISHED}>
         {(loaded) => <Placings results={loaded} />}
       </Loaded>
