@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -25,6 +26,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
   mockKeychain.clear();
