@@ -87,7 +87,8 @@ CREATE TABLE "events" (
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
 	"status" text DEFAULT 'draft' NOT NULL,
-	"bridle_start" integer NOT NULL
+	"bridle_start" integer NOT NULL,
+	"entry_url" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "assignments" (
@@ -238,6 +239,91 @@ CREATE TABLE "signatures" (
 	CONSTRAINT "signatures_id_judge_id_pk" PRIMARY KEY("id","judge_id")
 );
 --> statement-breakpoint
+CREATE TABLE "club_addresses" (
+	"slug" text PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "join_requests" (
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "join_requests_org_id_user_id_pk" PRIMARY KEY("org_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "site_post_addresses" (
+	"org_id" uuid NOT NULL,
+	"path" text NOT NULL,
+	"post_id" uuid NOT NULL,
+	CONSTRAINT "site_post_addresses_org_id_path_pk" PRIMARY KEY("org_id","path")
+);
+--> statement-breakpoint
+CREATE TABLE "site_post_versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"draft" jsonb NOT NULL,
+	"published_by" uuid NOT NULL,
+	"published_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "site_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"draft" jsonb NOT NULL,
+	"live" jsonb,
+	"live_file_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"members_only" boolean NOT NULL,
+	"path" text,
+	"menu_position" integer,
+	"published_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"changed_by" uuid,
+	"changed_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "site_editors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	CONSTRAINT "site_editors_email_orgId_unique" UNIQUE("email","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "site_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"members_only" boolean NOT NULL,
+	"bytes" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"content" "bytea" NOT NULL,
+	"small_content" "bytea",
+	"secret" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "site_visits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"token_hash" text,
+	"cookie_hash" text,
+	"path" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "site_visits_tokenHash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "site_visits_cookieHash_unique" UNIQUE("cookie_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"theme" jsonb NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"changed_by" uuid,
+	"changed_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -290,6 +376,20 @@ ALTER TABLE "sheet_versions" ADD CONSTRAINT "sheet_versions_test_id_tests_id_fk"
 ALTER TABLE "sheet_versions" ADD CONSTRAINT "sheet_versions_judge_id_judges_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."judges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sheet_versions" ADD CONSTRAINT "sheet_versions_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signatures" ADD CONSTRAINT "signatures_judge_id_judges_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."judges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_requests" ADD CONSTRAINT "join_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_post_addresses" ADD CONSTRAINT "site_post_addresses_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_post_addresses" ADD CONSTRAINT "site_post_addresses_post_id_site_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."site_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_post_versions" ADD CONSTRAINT "site_post_versions_post_id_site_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."site_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_post_versions" ADD CONSTRAINT "site_post_versions_published_by_users_id_fk" FOREIGN KEY ("published_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_posts" ADD CONSTRAINT "site_posts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_posts" ADD CONSTRAINT "site_posts_changed_by_users_id_fk" FOREIGN KEY ("changed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_editors" ADD CONSTRAINT "site_editors_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_files" ADD CONSTRAINT "site_files_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_visits" ADD CONSTRAINT "site_visits_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_visits" ADD CONSTRAINT "site_visits_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_changed_by_users_id_fk" FOREIGN KEY ("changed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tests" ADD CONSTRAINT "tests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_secrets_email_index" ON "email_secrets" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "entries_event_id_index" ON "entries" USING btree ("event_id");--> statement-breakpoint
@@ -317,4 +417,11 @@ CREATE INDEX "drafts_class_id_index" ON "drafts" USING btree ("class_id");--> st
 CREATE INDEX "flags_open" ON "flags" USING btree ("event_id") WHERE "flags"."decision" is null;--> statement-breakpoint
 CREATE INDEX "sheet_versions_sheet_id_index" ON "sheet_versions" USING btree ("sheet_id");--> statement-breakpoint
 CREATE INDEX "sheet_versions_class_id_index" ON "sheet_versions" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "site_post_addresses_post_id_index" ON "site_post_addresses" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "site_post_versions_post_id_index" ON "site_post_versions" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "site_posts_org_id_kind_created_at_index" ON "site_posts" USING btree ("org_id","kind","created_at");--> statement-breakpoint
+CREATE INDEX "site_posts_live" ON "site_posts" USING btree ("org_id","kind","published_at","created_at") WHERE "site_posts"."live" is not null;--> statement-breakpoint
+CREATE INDEX "site_posts_live_file_ids_index" ON "site_posts" USING gin ("live_file_ids");--> statement-breakpoint
+CREATE INDEX "site_files_org_id_kind_created_at_index" ON "site_files" USING btree ("org_id","kind","created_at");--> statement-breakpoint
+CREATE INDEX "site_visits_session_id_index" ON "site_visits" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "tests_org_id_index" ON "tests" USING btree ("org_id");

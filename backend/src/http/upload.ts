@@ -4,6 +4,7 @@ import { invalid, Refusal } from '../refusal';
 export interface Upload {
   bytes: Buffer;
   /** The form's other parts, as text. */
+  fileName: string;
   fields: Map<string, string>;
 }
 
@@ -11,11 +12,11 @@ export interface Upload {
 export async function readUpload(request: FastifyRequest, limit: number, tooLarge: string): Promise<Upload> {
   const noFile = invalid('file', 'Choose a file. It is sent as the multipart field "file".');
   if (!request.isMultipart()) throw noFile;
-  let bytes: Buffer | undefined;
+  let file: Omit<Upload, 'fields'> | undefined;
   const fields = new Map<string, string>();
   try {
     for await (const part of request.parts({ limits: { fileSize: limit, files: 1, fields: 10 } })) {
-      if (part.type === 'file') bytes = await part.toBuffer();
+      if (part.type === 'file') file = { bytes: await part.toBuffer(), fileName: part.filename ?? '' };
       else fields.set(part.fieldname, typeof part.value === 'string' ? part.value : JSON.stringify(part.value));
     }
   } catch (error) {
@@ -23,6 +24,6 @@ export async function readUpload(request: FastifyRequest, limit: number, tooLarg
       throw new Refusal(413, 'too-large', tooLarge);
     throw invalid('file', "The upload didn't arrive as one whole file. Try again.");
   }
-  if (!bytes) throw noFile;
-  return { bytes, fields };
+  if (!file) throw noFile;
+  return { ...file, fields };
 }

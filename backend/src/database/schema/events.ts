@@ -25,6 +25,7 @@ export const events = pgTable(
     endDate: date().notNull(),
     status: text().$type<EventStatus>().notNull().default('draft'),
     bridleStart: integer().notNull(),
+    entryUrl: text().notNull().default(''),
   },
   (table) => [index().on(table.orgId, table.startDate), index().on(table.status, table.startDate)],
 );

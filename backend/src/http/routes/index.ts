@@ -8,6 +8,10 @@ import { organisationRoutes } from './organisations';
 import { resultRoutes } from './results';
 import { serverRoutes } from './server';
 import { sheetRoutes } from './sheets';
+import { siteFileRoutes } from './siteFiles';
+import { siteMemberRoutes } from './siteMembers';
+import { sitePostRoutes } from './sitePosts';
+import { siteRoutes } from './sites';
 import { testRoutes } from './tests';
 
 export const API_ROUTES = [
@@ -21,5 +25,9 @@ export const API_ROUTES = [
   resultRoutes,
   serverRoutes,
   sheetRoutes,
+  siteFileRoutes,
+  siteMemberRoutes,
+  sitePostRoutes,
+  siteRoutes,
   testRoutes,
 ];

@@ -2,6 +2,7 @@ import type { PasswordChange, PasswordSignIn, Registration, SignedIn } from '@eq
 import { hash, verify } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
 import { users } from '../../database/schema/accounts';
+import { siteVisits } from '../../database/schema/sites';
 import type { Account } from '../../policies/actor';
 import { invalid, Refusal } from '../../refusal';
 import { enqueue, transact, type Context } from '../context';
@@ -63,5 +64,7 @@ export async function changePassword(
   await transact(context, async (work) => {
     await work.db.update(users).set({ passwordHash }).where(eq(users.id, user.id));
     await endUserSessions(work, user.id, account.sessionId);
+    // This session lives on, but a browser that it signed in to a club's site must not.
+    await work.db.delete(siteVisits).where(eq(siteVisits.sessionId, account.sessionId));
   });
 }
