@@ -1,3 +1,4 @@
+import { groupBy } from '@equestrian/core/lists/groupBy';
 import { calendarDay, formatDay, zoneLabel, type Zone } from '@equestrian/core/time/zones';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
@@ -16,10 +17,10 @@ type Line = { key: string; sheet: SheetSummary } | { key: string; heading: strin
 const seatOf = ({ ride }: SheetSummary): string => `${ride.classId}/${ride.position}`;
 
 function linesOf(shown: SheetSummary[], all: SheetSummary[], zone: Zone): Line[] {
-  return [...new Set(shown.map(seatOf))].flatMap((seat) => {
-    const sheets = shown.filter((sheet) => seatOf(sheet) === seat);
+  const wholeClasses = groupBy(all, seatOf);
+  return [...groupBy(shown, seatOf)].flatMap(([seat, sheets]) => {
     const { className = '', arena, position, startTime } = sheets[0]?.ride ?? {};
-    const { submitted, rides } = progressOf(all.filter((sheet) => seatOf(sheet) === seat));
+    const { submitted, rides } = progressOf(wholeClasses.get(seat) ?? []);
     const when = startTime && `${formatDay(calendarDay(startTime, zone))}, times in ${zoneLabel(startTime, zone)}`;
     const detail = [`${arena} at ${position}`, when, `${submitted} of ${rides} submitted`].filter(Boolean).join(' · ');
     return [{ key: seat, heading: className, detail }, ...sheets.map((sheet) => ({ key: sheet.sheetId, sheet }))];

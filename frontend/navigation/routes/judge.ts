@@ -9,6 +9,11 @@ export interface JudgeParams {
 }
 
 export const judgeRoutes: Routes<Omit<JudgeParams, 'Sheet'>> = {
-  JudgeHome: { path: 'judge', title: 'Judging', component: JudgeHomeScreen, tab: { label: 'Judging', icon: 'gavel' } },
+  JudgeHome: {
+    path: 'judge',
+    title: 'Judging',
+    component: JudgeHomeScreen,
+    tab: { label: 'Judging', icon: 'rate-review' },
+  },
   RunningOrder: { path: 'judge/:eventId', title: 'Running order', component: RunningOrderScreen, under: 'JudgeHome' },
 };

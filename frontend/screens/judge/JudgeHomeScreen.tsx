@@ -21,7 +21,7 @@ import { useGo } from '../../navigation/useGo';
 
 const NO_EVENTS = (
   <EmptyState
-    icon="gavel"
+    icon="rate-review"
     title="No events to judge yet"
     message="An event appears here when its organiser adds you as a judge with your confirmed email address. If you were given a tablet code, sign out and enter it."
   />
@@ -36,9 +36,24 @@ export function JudgeHomeScreen(): ReactNode {
   const { events, read } = useJudgeEvents();
   const own = events.flatMap(({ folder }) => folder ?? []);
   const coming = events.filter(({ event }) => !isOver(event));
+  // An event months away need not be downloaded for today's to be ready.
+  const dueNext = coming.filter(({ event, folder }) => folder || event.startDate === coming[0]?.event.startDate);
   const past = events.filter(({ event, folder }) => isOver(event) && (folder || event.status !== 'completed'));
   const cards = (list: typeof events): ReactNode => list.map((each) => <EventCard key={each.event.id} {...each} />);
   const name = holderOf(session);
+
+  const tools = phase === 'ready' && (
+    <List>
+      <ListRow
+        icon="school"
+        title="Practice sheet"
+        subtitle="Try marking a test. It counts for nothing."
+        onPress={() => go.to('Sheet', startPractice())}
+      />
+      {own.length > 0 && <LockButton shape="row" />}
+      {holdsEvents && <ExportRow />}
+    </List>
+  );
 
   if (phase === 'opening')
     return (
@@ -56,27 +71,15 @@ export function JudgeHomeScreen(): ReactNode {
           {cards(coming)}
           {past.length > 0 && <Section title="Earlier events">{cards([...past].reverse())}</Section>}
           {coming.length + past.length === 0 && <Loaded read={read}>{() => NO_EVENTS}</Loaded>}
+          {isWide && tools}
         </Column>
-        <Column gap="lg" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
-          {coming.length > 0 && (
-            <ReadyCheck
-              events={coming.filter(({ event, folder }) => folder || event.startDate === coming[0]?.event.startDate)}
-            />
-          )}
-          <List>
-            {phase === 'ready' && (
-              <ListRow
-                icon="school"
-                title="Practice sheet"
-                subtitle="Try marking a test. It counts for nothing."
-                onPress={() => go.to('Sheet', startPractice())}
-              />
-            )}
-            {own.length > 0 && <LockButton shape="row" />}
-            {holdsEvents && <ExportRow />}
-          </List>
-        </Column>
+        {coming.length > 0 && (
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
+            <ReadyCheck events={dueNext} />
+          </Column>
+        )}
       </Row>
+      {!isWide && tools}
     </Page>
   );
 }

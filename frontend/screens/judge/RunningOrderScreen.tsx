@@ -132,7 +132,7 @@ function RunningOrder({ folder, classId: wantedClassId }: { folder: OwnFolder; c
           shown={shown}
           all={folder.sheets}
           zone={event.timezone}
-          next={next}
+          next={search.trim() ? undefined : next}
         />
       )}
       {dialog === 'hand-over' && <HandOverDialog folder={folder} onClose={close} />}
