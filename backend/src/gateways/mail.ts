@@ -20,9 +20,12 @@ export function smtpMailer(url: string, from: string): Mailer {
         await transport.sendMail(mail);
         return 'accepted';
       } catch (error) {
-        const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+        const { code, command, responseCode = 0 } = error as { code?: string; command?: string; responseCode?: number };
         if (command === 'RCPT TO' && responseCode >= 500) return 'refused';
-        throw error;
+        // The mail server's own words quote the recipient, who must stay out of logs.
+        throw new Error(
+          `The mail server did not take an email: ${code} at ${command} (${responseCode || 'no reply'}).`,
+        );
       }
     },
   };
