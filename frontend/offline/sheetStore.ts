@@ -1,5 +1,5 @@
 import type { Signature } from '@equestrian/core/api/sheets';
-import { SECOND } from '@equestrian/core/time/durations';
+import { MINUTE, SECOND } from '@equestrian/core/time/durations';
 import { Listeners } from './listeners';
 import type { Device } from './ports';
 import { folderOf, type Folder } from './sheets/folder';
@@ -12,7 +12,7 @@ import { Downloads } from './storage/downloads';
 import { SHEET_PREFIX, sheetKey, SIGNER_PREFIX, type SheetRef } from './storage/keys';
 import { Ledger } from './storage/ledger';
 
-const REREAD_AFTER = 3 * SECOND;
+const FIRST_REREAD = 3 * SECOND;
 
 const OVERVIEW = 'overview';
 const ANY_SHEET = 'any sheet';
@@ -39,6 +39,7 @@ export class SheetStore {
   private storageState: StorageState = { phase: 'opening', failing: false, unreadable: 0 };
   private opening: Promise<boolean> | null = null;
   private cancelReread: (() => void) | null = null;
+  private rereadAfter = FIRST_REREAD;
 
   constructor(readonly device: Device) {
     this.records = new Ledger(device, {
@@ -161,8 +162,10 @@ export class SheetStore {
   }
 
   private rereadSoon(): void {
-    this.cancelReread ??= this.device.clock.after(REREAD_AFTER, () => {
+    this.cancelReread ??= this.device.clock.after(this.rereadAfter, () => {
       this.cancelReread = null;
+      // Damage that lasts must not have the whole of storage read every few seconds.
+      this.rereadAfter = Math.min(MINUTE, this.rereadAfter * 2);
       void this.reread();
     });
   }

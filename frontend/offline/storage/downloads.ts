@@ -104,7 +104,7 @@ export class Downloads {
     const { storage } = this.device;
     try {
       const text = await storage.read(FOLDER_PREFIX + folderId);
-      if (text === null) return;
+      if (text === null) return void this.unreadable.delete(folderId);
       const head = decode(Head, text);
       if (head.edition === this.get(folderId)?.edition) return;
       const parts = await Promise.all(partKeys(folderId, head).map((key) => storage.read(key)));

@@ -27,8 +27,8 @@ export async function pruneSent(store: SheetStore, server: Health): Promise<void
     if (download.sheets.length > 0 && !isOld(downloadedAt)) continue;
     const inFolder = (): SheetRecord[] =>
       recordsFor(store, server.serverId).filter((each) => each.folderId === folderId);
-    if (store.records.unreadable.size > 0 || inFolder().some(({ moves }) => moves.some((move) => move.unfinished)))
-      continue;
+    const isInDoubt = [...store.records.unreadable.keys()].some((key) => key.includes(folderId));
+    if (isInDoubt || inFolder().some(({ moves }) => moves.some((move) => move.unfinished))) continue;
     if (inFolder().length > 0 && !inFolder().some(isSpent)) continue;
 
     // The running order goes first, or a cleared sheet would look as if it were still to be judged.

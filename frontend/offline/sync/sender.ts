@@ -142,6 +142,8 @@ export class Sender {
       if (delivery === 'offline') this.update({ online: false });
       if (delivery === 'offline' || delivery === 'troubled') succeeded = false;
     }
+    // Refused sheets have had their turn only if the server was there to hear them.
+    if (retryRefused && !succeeded) this.refusedTriedAt = null;
     this.update({ needSignIn });
     return succeeded;
   }
