@@ -142,7 +142,7 @@ describe('a whole-event tablet', () => {
     await settle();
     await submit(await rig.launch(), ride(1, folderId));
     expect(rig.sent().map((sheet) => [sheet.judgeId, sheet.substituteName, Boolean(sheet.signatureId)])).toEqual([
-      [OTHER_JUDGE, undefined, true],
+      [OTHER_JUDGE, 'Tom Ashby', true],
       [undefined, 'Jo Penrose', false],
     ]);
   });

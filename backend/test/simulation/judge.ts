@@ -15,7 +15,7 @@ const DEEDS = {
   move: 9,
   spare: 2,
   sign: 3,
-  'hand over': 3,
+  'hand over': 6,
   tidy: 3,
 };
 

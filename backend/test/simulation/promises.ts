@@ -154,7 +154,8 @@ export class Promises {
           !['waiting', 'refused', 'unreadable'].includes(sheet.status),
           `${name} has a sheet left ${sheet.status}.`,
         );
-        if (sheet.status !== 'draft' || !sheet.judge) continue;
+        // A sheet with no judge is another tablet's draft, untouched here. An amendment goes only once submitted.
+        if (sheet.status !== 'draft' || !sheet.judge || sheet.amending) continue;
         assert(
           draftsOnServer.has(versionKey(sheet.sheetId, sheet.content)),
           `${name}'s latest draft is not on the server.`,

@@ -136,6 +136,8 @@ export async function showServer(app: App) {
       return asOrganiser(chance.pick(changes) as Call);
     },
 
+    addReserveJudge: (name: string) => asOrganiser({ url: `${show.path}/judges`, body: { name, assignments: [] } }),
+
     async sheets(): Promise<ServerSheets> {
       const versions = await app.engine.executeSql(`
         select v.sheet_id as "sheetId", v.content, j.name as author,

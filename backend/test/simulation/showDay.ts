@@ -24,6 +24,7 @@ const HAPPENINGS = {
   'signed out': 0.4,
   'signed in again': 2.5,
   'organiser changes the show': 0.8,
+  'reserve judge arrives': 1.2,
   backup: 1,
   restore: 1.2,
 };
@@ -128,6 +129,9 @@ class ShowDay {
         return this.signInAgain(tablet);
       case 'organiser changes the show':
         return server.changeShow(chance);
+      case 'reserve judge arrives':
+        await server.addReserveJudge(`Reserve ${world.log.length}`);
+        return this.download(tablet, tab);
       case 'backup':
         return server.backUp();
       case 'restore':

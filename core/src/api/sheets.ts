@@ -62,6 +62,7 @@ export const SheetUpload = SheetContent.omit({ typedPercent: true }).extend({
   signatureId: Id.optional(),
   /** On a whole-event tablet: who judged, one of the event's judges or else a substitute. */
   judgeId: Id.optional(),
+  /** Used when there is no `judgeId`, or the server does not know it. */
   substituteName: line("the substitute's name").optional(),
 });
 export type SheetUpload = z.infer<typeof SheetUpload>;

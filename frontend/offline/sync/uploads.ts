@@ -17,7 +17,9 @@ function uploadOf(id: string, status: SheetUpload['status'], version: Version): 
     ...(riderId && horseId
       ? { ride: { classId, testId, riderId, horseId } }
       : { spare: { classId, testId, position, bridleNo: bridleNo ?? 0 } }),
-    ...(judge && (judge.id ? { judgeId: judge.id } : { substituteName: judge.name })),
+    ...(judge?.id ? { judgeId: judge.id } : {}),
+    // The name goes too, in case a restore has made the server forget this judge.
+    ...(judge ? { substituteName: judge.name } : {}),
   };
 }
 

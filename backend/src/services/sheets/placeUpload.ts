@@ -39,8 +39,11 @@ function authorOf(
     isAssignedJudge: judgeId !== null && judgeId === assignedId,
   });
 
-  if (rights?.wholeEvent && upload.judgeId) {
-    return facts.namedJudges.get(upload.judgeId)?.eventId === event.id ? judgedBy(upload.judgeId) : null;
+  const named = facts.namedJudges.get(upload.judgeId ?? '');
+  // A restore can forget a judge who was added late. Their sheets are then kept under their name.
+  const goesByName = !named && upload.substituteName;
+  if (rights?.wholeEvent && upload.judgeId && !goesByName) {
+    return named?.eventId === event.id ? judgedBy(upload.judgeId) : null;
   }
   if (rights?.wholeEvent && upload.substituteName) return { ...judgedBy(null), substituteName: upload.substituteName };
   const ownId = rights?.judgeIds.find((id) => seats.some(({ judgeId }) => judgeId === id));
