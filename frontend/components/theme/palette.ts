@@ -56,7 +56,26 @@ const dark: Palette = {
   scrim: '#000000B3',
 };
 
-export const PALETTES = { light, dark };
+/** Black on white with firm edges, for a judge's sheet in glare. */
+const sunlight: Palette = {
+  ...light,
+  page: '#FFFFFF',
+  inset: '#FFFFFF',
+  border: '#000000',
+  inputBorder: '#000000',
+  text: '#000000',
+  muted: '#000000',
+  brand: '#FFE600',
+  onBrand: '#000000',
+  green: '#00391F',
+  greenTint: '#FFF7A8',
+  error: '#7A0000',
+  warning: '#4A2000',
+  header: '#000000',
+  headerWash: '#FFFFFF33',
+};
+
+export const PALETTES = { light, dark, sunlight };
 
 /** A meaning, as a text colour and the tint that goes behind it. */
 export const TONES = {

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { usePreferences } from '../../store/preferences';
 import { PALETTES, type Palette } from './palette';
@@ -9,7 +10,17 @@ export function useScheme(): 'light' | 'dark' {
   return chosen === 'system' ? system : chosen;
 }
 
-export const useColours = (): Palette => PALETTES[useScheme()];
+/** True around whatever is drawn in high contrast, whichever the theme. */
+export const InSunlight = createContext(false);
+
+type PaletteName = keyof typeof PALETTES;
+
+function usePaletteName(): PaletteName {
+  const scheme = useScheme();
+  return use(InSunlight) ? 'sunlight' : scheme;
+}
+
+export const useColours = (): Palette => PALETTES[usePaletteName()];
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= size.wide;
 
@@ -17,10 +28,9 @@ export const useIsWide = (): boolean => useWindowDimensions().width >= size.wide
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (colours: Palette) => Styles,
 ): () => Styles {
-  const sheets: { light?: Styles; dark?: Styles } = {};
-  const sheetFor = (scheme: 'light' | 'dark'): Styles =>
-    (sheets[scheme] ??= StyleSheet.create(describe(PALETTES[scheme])));
+  const sheets: Partial<Record<PaletteName, Styles>> = {};
+  const sheetFor = (name: PaletteName): Styles => (sheets[name] ??= StyleSheet.create(describe(PALETTES[name])));
   return function useStyles() {
-    return sheetFor(useScheme());
+    return sheetFor(usePaletteName());
   };
 }

@@ -1,5 +1,6 @@
 import { JudgeHomeScreen } from '../../screens/judge/JudgeHomeScreen';
 import { RunningOrderScreen } from '../../screens/judge/RunningOrderScreen';
+import { SheetScreen } from '../../screens/judge/SheetScreen';
 import type { Routes } from './types';
 
 export interface JudgeParams {
@@ -8,7 +9,7 @@ export interface JudgeParams {
   Sheet: { folderId: string; sheetId: string };
 }
 
-export const judgeRoutes: Routes<Omit<JudgeParams, 'Sheet'>> = {
+export const judgeRoutes: Routes<JudgeParams> = {
   JudgeHome: {
     path: 'judge',
     title: 'Judging',
@@ -16,4 +17,11 @@ export const judgeRoutes: Routes<Omit<JudgeParams, 'Sheet'>> = {
     tab: { label: 'Judging', icon: 'rate-review' },
   },
   RunningOrder: { path: 'judge/:eventId', title: 'Running order', component: RunningOrderScreen, under: 'JudgeHome' },
+  Sheet: {
+    path: 'sheet/:folderId/:sheetId',
+    title: 'Judge sheet',
+    component: SheetScreen,
+    under: 'JudgeHome',
+    fullScreen: true,
+  },
 };
