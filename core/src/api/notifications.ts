@@ -28,7 +28,7 @@ interface ResultsNews {
 export interface PushMessages {
   'results:published': ResultsNews;
   'results:withdrawn': ResultsNews;
-  /** To the event's organisers, when a sheet or a flag changes. */
+  /** To the event's organisers, when a sheet or a flag changes, or a tablet signs in. */
   'sheets:changed': { eventId: string };
 }
 export type PushName = keyof PushMessages;

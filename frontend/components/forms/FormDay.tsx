@@ -1,5 +1,8 @@
+import { Day } from '@equestrian/core/api/common';
+import { formatDay } from '@equestrian/core/time/zones';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { DayPicker } from '../../platform/DayPicker';
 import { Field, type FieldProps } from '../primitives/Field';
 import { Row } from '../primitives/Stack';
@@ -22,12 +25,14 @@ export function FormDay<Values extends FieldValues, Parsed>({
   const colours = useColours();
   const scheme = useScheme();
   const error = fieldState.error?.message;
+  // A browser set to American English puts the month first, so the day is also given in words.
+  const inWords = Platform.OS === 'web' && Day.safeParse(field.value).success ? formatDay(field.value) : undefined;
   const pick = (day: string): void => {
     onPicked?.(day, field.value);
     field.onChange(day);
   };
   return (
-    <Field {...props} error={error}>
+    <Field hint={inWords} {...props} error={error}>
       <Row style={[BOX, { backgroundColor: colours.card, borderColor: error ? colours.error : colours.inputBorder }]}>
         <DayPicker
           label={props.label}

@@ -67,7 +67,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: size.target,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 6,
     borderRadius: radius.control,
   },
   chosen: { backgroundColor: colours.brand },

@@ -16,6 +16,7 @@ import { StartListPart } from '../../components/organiser/startList/StartListPar
 import type { Option } from '../../components/primitives/Choices';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Segments } from '../../components/primitives/Segments';
+import { useIsWide } from '../../components/theme/useTheme';
 import { useManagedEvent } from '../../hooks/organiser/useEventBuilder';
 import type { ScreenProps } from '../../navigation/routes/types';
 import { useGo } from '../../navigation/useGo';
@@ -62,6 +63,7 @@ function Part({ event, part }: { event: EventWithClasses; part?: EventPart }): R
 
 export function ManageEventScreen({ params: { eventId, part } }: ScreenProps<'ManageEvent'>): ReactNode {
   const go = useGo();
+  const isWide = useIsWide();
   const { read, event } = useManagedEvent(eventId);
   const [isEditing, setEditing] = useState(false);
   if (!event) {
@@ -77,7 +79,7 @@ export function ManageEventScreen({ params: { eventId, part } }: ScreenProps<'Ma
   return (
     <Page
       title={event.name}
-      subtitle={`${formatDays(event.startDate, event.endDate)} · ${event.venue}`}
+      subtitle={formatDays(event.startDate, event.endDate) + (isWide ? ` · ${event.venue}` : '')}
       actions={<IconButton icon="edit" label="Edit event" onPress={() => setEditing(true)} />}
       scroll={part !== 'start-list'}
     >

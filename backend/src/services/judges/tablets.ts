@@ -6,6 +6,7 @@ import { theRow } from '../../database/queries';
 import { events } from '../../database/schema/events';
 import { judges } from '../../database/schema/judges';
 import { tabletCodes } from '../../database/schema/sessions';
+import { tellOrganisers } from '../../listeners/sheetsChanged';
 import type { Account } from '../../policies/actor';
 import { managedEvent, type EventRow } from '../../policies/organisers';
 import { invalid } from '../../refusal';
@@ -48,6 +49,7 @@ export function signInTablet(context: Context, code: string): Promise<TabletSess
         .innerJoin(events, eq(events.id, judges.eventId))
         .where(eq(judges.id, spent.judgeId)),
     );
+    await tellOrganisers(work, event);
     return startTabletSession(work, event, judge);
   });
 }

@@ -38,7 +38,7 @@ export function ClassesPart({ event }: { event: EventWithClasses }): ReactNode {
       >
         <Row wrap gap="xs">
           <Pill label={testName ?? 'No test'} icon="description" tone={testName ? 'success' : 'warning'} />
-          <Pill label={`${rides} of ${capacity} places`} />
+          <Pill label={`${rides} of ${capacity} entries`} />
           <Pill label={feeCents === 0 ? 'Free' : formatDollars(feeCents)} />
           {!isDuringEvent(calendarDay(startTime, timezone), event) && (
             <Pill label="Outside the event's dates" icon="warning-amber" tone="warning" />

@@ -75,8 +75,14 @@ export function NextStep({ event, part }: { event: EventWithClasses; part: StepN
   const { steps, next } = useSetUp(event);
   if (!next || next.name === 'results' || !steps.some(({ name, done }) => name === part && done)) return null;
   return (
-    <Banner icon="checklist" title="Next step" message={STEPS[next.name].advice}>
-      <Button label={STEPS[next.name].title} variant="outlined" size="small" onPress={() => open(next.name)} />
+    <Banner icon="checklist" title="Next step" message={`${STEPS[next.name].title}. ${STEPS[next.name].advice}`}>
+      <Button
+        label="Continue"
+        aria-label={`Continue: ${STEPS[next.name].title}`}
+        variant="outlined"
+        size="small"
+        onPress={() => open(next.name)}
+      />
     </Banner>
   );
 }

@@ -7,8 +7,11 @@ import { Card, Divider } from '../../primitives/Card';
 import { Field } from '../../primitives/Field';
 import { Select } from '../../primitives/Select';
 import { Column, Row } from '../../primitives/Stack';
+import { Text } from '../../primitives/Text';
 import { Toggle } from '../../primitives/Toggle';
-import { size } from '../../theme/scales';
+import { size, space } from '../../theme/scales';
+
+const UNDER_LABEL = { marginLeft: 26 + space.md, marginTop: -space.xs };
 
 interface AssignmentPickerProps {
   classes: ShowClass[];
@@ -42,14 +45,18 @@ export function AssignmentPicker({ classes, others, value, onChange, error }: As
     const holders = POSITIONS.filter(holderOf).map((seat) => `${holderOf(seat)} at ${seat}`);
     return (
       <Row key={label} style={{ minHeight: size.input }}>
-        <Column grow>
+        <Column gap="none" grow>
           <Toggle
             kind="checkbox"
             label={label}
-            hint={showsHolders ? holders.join(', ') : undefined}
             value={isTicked}
             onChange={(ticked) => sit(ticked ? firstFree : null)}
           />
+          {showsHolders && holders.length > 0 && (
+            <Text variant="caption" colour="muted" style={UNDER_LABEL}>
+              {holders.join(', ')}
+            </Text>
+          )}
         </Column>
         {isTicked && (
           <View style={{ width: 104 }}>
