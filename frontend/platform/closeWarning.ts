@@ -1,2 +1,4 @@
 /** A phone closes an app without asking. */
-export const warnBeforeClosing = (_isUnsafe: () => boolean): void => undefined;
+export function warnBeforeClosing(_isUnsafe: () => boolean): () => void {
+  return () => undefined;
+}

@@ -1,4 +1,6 @@
-/** Has the browser ask before the tab closes or reloads, whenever `isUnsafe`. */
-export function warnBeforeClosing(isUnsafe: () => boolean): void {
-  window.addEventListener('beforeunload', (event) => isUnsafe() && event.preventDefault());
+/** Has the browser ask before the tab closes or reloads, whenever `isUnsafe`. Returns a function that stops it. */
+export function warnBeforeClosing(isUnsafe: () => boolean): () => void {
+  const warn = (event: Event): unknown => isUnsafe() && event.preventDefault();
+  window.addEventListener('beforeunload', warn);
+  return () => window.removeEventListener('beforeunload', warn);
 }

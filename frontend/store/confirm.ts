@@ -9,6 +9,14 @@ export interface Question {
   danger?: boolean;
 }
 
+export const DISCARD: Question = {
+  title: 'Discard your changes?',
+  message: 'What you have entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
 export const useQuestion = create<{ open: (Question & { answer: (yes: boolean) => void }) | null }>(() => ({
   open: null,
 }));
