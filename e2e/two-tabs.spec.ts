@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { test } from '@playwright/test';
 import { readyToJudge } from '../backend/test/support/show';
 import { button } from './support/app';
 import { sheetOn } from './support/sheet';

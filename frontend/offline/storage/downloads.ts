@@ -6,7 +6,7 @@ import { FOLDER_PREFIX, folderIdOf, PART_PREFIX } from './keys';
 import { createQueue } from './queue';
 
 /** Android cannot read back a value over 2 MB, and a character takes up to three bytes. */
-export const PART_LENGTH = 400_000;
+const PART_LENGTH = 400_000;
 
 /** Written last, so it only ever names parts that are all there. */
 const Head = z.object({

@@ -2,7 +2,7 @@ import { RefusalReply } from '@equestrian/core/api/common';
 import type * as z from 'zod';
 import type { Answer } from '../ports';
 
-export type Heard<Body> =
+type Heard<Body> =
   | { kind: 'reply'; body: Body }
   | { kind: 'refusal'; status: number; message: string }
   /** Nothing answered, or something that is not our server did. */

@@ -12,7 +12,7 @@ import { voidOldReceipts, waitingParcels } from './outbox';
 import { pruneSent } from './prune';
 import { tokensFor } from './tokens';
 
-export const DRAFT_DELAY = 10 * SECOND;
+const DRAFT_DELAY = 10 * SECOND;
 const FIRST_RETRY = 2 * SECOND;
 /** Also how often a tablet with nothing to send checks that the server has not been restored. */
 export const LONGEST_WAIT = MINUTE;
