@@ -20,6 +20,7 @@ export function createGo(navigation: NavigationContainerRef<ParamListBase>, dire
   return {
     to: (...[name, params]) => open(name, params),
     replace: (...[name, params]) => open(name, params, true),
+    backTo: (...[name, params]) => navigation.dispatch(StackActions.popTo(name, params)),
     setParams: (params) => navigation.dispatch(CommonActions.setParams(params)),
     path(path) {
       const place = directory.find(path);

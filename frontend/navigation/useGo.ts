@@ -10,6 +10,8 @@ export interface Go {
   to<Name extends ScreenName>(...target: Target<Name>): void;
   /** Takes the present page's place, so that Back skips it. */
   replace<Name extends ScreenName>(...target: Target<Name>): void;
+  /** Goes back to a page with new params, or opens it in the present one's place if it is not behind. */
+  backTo<Name extends ScreenName>(...target: Target<Name>): void;
   /** Changes the present screen's params, and so its address. */
   setParams(params: Record<string, string | undefined>): void;
   /** Opens an address such as `/entry/123`. */

@@ -25,6 +25,8 @@ export const ImportedRow = RideInClass.extend({
   startTime: Instant.nullable(),
   /** `question` waits on the answer to a near match. */
   action: z.enum(['new', 'changed', 'unchanged', 'question']),
+  /** The near match that decides whether this row is new. */
+  questionId: z.string().nullable(),
   changes: z.array(z.object({ what: z.string(), from: z.string().nullable(), to: z.string() })),
   /** An import never changes this: a scratched ride stays scratched. */
   status: z.enum(ENTRY_STATUSES),

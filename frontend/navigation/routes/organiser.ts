@@ -1,11 +1,17 @@
+import { ImportStartListScreen } from '../../screens/organiser/ImportStartListScreen';
 import { ManageEventScreen, type EventPart } from '../../screens/organiser/ManageEventScreen';
 import { OrganiserEventsScreen } from '../../screens/organiser/OrganiserEventsScreen';
 import { ReviewResultsScreen } from '../../screens/organiser/ReviewResultsScreen';
+import { TestEditorScreen } from '../../screens/organiser/TestEditorScreen';
+import { TestsScreen } from '../../screens/organiser/TestsScreen';
 import type { Routes } from './types';
 
 export interface OrganiserParams {
   OrganiserEvents: undefined;
   ManageEvent: { eventId: string; part?: EventPart };
+  ImportStartList: { eventId: string };
+  Tests: undefined;
+  TestEditor: { id?: string } | undefined;
   ReviewResults: { eventId: string; classId: string };
 }
 
@@ -22,6 +28,19 @@ export const organiserRoutes: Routes<OrganiserParams> = {
     component: ManageEventScreen,
     under: 'OrganiserEvents',
   },
+  ImportStartList: {
+    path: 'organise/:eventId/import',
+    title: 'Import start list',
+    component: ImportStartListScreen,
+    under: 'OrganiserEvents',
+  },
+  Tests: {
+    path: 'tests',
+    title: 'Dressage tests',
+    component: TestsScreen,
+    tab: { label: 'Tests', icon: 'assignment' },
+  },
+  TestEditor: { path: 'tests/edit', title: 'Dressage test', component: TestEditorScreen, under: 'Tests' },
   ReviewResults: {
     path: 'organise/:eventId/results/:classId',
     title: 'Results',

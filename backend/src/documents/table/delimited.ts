@@ -43,3 +43,11 @@ export function readDelimited(text: string, separator = separatorOf(text)): Row[
   }
   return rows;
 }
+
+/** Plain text, as rows of one cell. */
+export function readLines(text: string): Row[] {
+  return text
+    .split(/\r\n?|\n/)
+    .map((line, index) => ({ place: `Line ${index + 1}`, cells: [tidy(line)] }))
+    .filter(({ cells }) => cells.some(Boolean));
+}

@@ -38,7 +38,8 @@ export function describeRide(ride: PlannedRide, zone: Zone): ImportedRow {
     horseName: ride.horse.name,
     bridleNo: ride.horse.tag,
     startTime: ride.startTime,
-    action: ride.isAsking ? 'question' : held ? ifHeld : 'new',
+    action: ride.question?.answer === null ? 'question' : held ? ifHeld : 'new',
+    questionId: ride.question?.id ?? null,
     changes,
     status: held?.status ?? 'confirmed',
   };

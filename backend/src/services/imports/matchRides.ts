@@ -9,7 +9,7 @@ export interface Match {
   listed: ListedRide;
   /** The entry that this row is. While its question is open, the one that it may be. */
   held: Ride | undefined;
-  isAsking: boolean;
+  question?: NearMatch;
 }
 
 /** Keeps the search for near matches short when a huge class is replaced by another. */
@@ -73,7 +73,7 @@ export function matchRides(
   const byKey = groupBy(heldRides, (ride) => ride.classId + combinationKey(ride));
   const matches = listedRides.map((listed): Match => {
     const same = byKey.get(listed.theClass.id + combinationKey(listed));
-    return { listed, held: same?.find(holdsPlace) ?? same?.[0], isAsking: false };
+    return { listed, held: same?.find(holdsPlace) ?? same?.[0] };
   });
 
   const matched = new Set(matches.map(({ held }) => held));
@@ -98,7 +98,7 @@ export function matchRides(
     question.classNames.push(match.listed.theClass.name);
     questions.set(id, question);
     if (question.answer !== 'different') match.held = ride;
-    match.isAsking = question.answer === null;
+    match.question = question;
   }
   return { matches, questions: [...questions.values()] };
 }
