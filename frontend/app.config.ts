@@ -21,6 +21,10 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   plugins: [
     'expo-background-task',
+    [
+      'expo-image-picker',
+      { photosPermission: 'Choose pictures for your club’s website.', microphonePermission: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-build-properties', { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } }],
     [

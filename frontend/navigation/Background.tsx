@@ -5,6 +5,7 @@ import { useSender } from '../hooks/judging/useSender';
 import { useLockAcrossTabs } from '../hooks/judging/useTabletLock';
 import { useMeRefresh } from '../hooks/useAccountActions';
 import { usePush } from '../hooks/usePush';
+import { useUnsentPosts } from '../hooks/website/useDraft';
 import { prepareOfflineStart } from '../platform/shell';
 import { useGo } from './useGo';
 
@@ -15,6 +16,7 @@ export function Background(): null {
   useFreshDownloads();
   useDeviceWatch();
   useLockAcrossTabs();
+  useUnsentPosts();
   usePush(useGo().path);
   useEffect(() => prepareOfflineStart(), []);
   return null;

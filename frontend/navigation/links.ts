@@ -1,3 +1,4 @@
+import { placeInClub } from '@equestrian/core/sites/links';
 import {
   getPathFromState,
   getStateFromPath,
@@ -58,6 +59,9 @@ export class Directory {
   /** Null for anything but one of our own screens. */
   find(path: string): Place | null {
     if (!/^\/(?!\/)/.test(path)) return null;
+    // A club's public address is the server's own page, so the app shows it under another.
+    const inClub = placeInClub(path);
+    if (inClub) return this.find(`/clubs/${inClub.slug}?path=${encodeURIComponent(inClub.path)}`);
     try {
       const found = getStateFromPath(path, { screens: pathsOf(this.routes) })?.routes[0];
       const route = this.named(found?.name);

@@ -25,7 +25,7 @@ function save(title: string, content: Uint8Array<ArrayBuffer>): void {
 
 /** One of our own PDFs, fetched with the session. */
 export function DocumentViewer({ path, title }: { path: string; title: string }): ReactNode {
-  const { bytes, problem, retry } = usePdf(path);
+  const { data: bytes, problem, retry } = usePdf(path);
   const ground = useColours().border;
   const [place, setPlace] = useState<string>();
   const [zoom, setZoom] = useState(ZOOM.least);

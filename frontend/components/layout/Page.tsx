@@ -17,11 +17,13 @@ interface PageProps extends PageHeaderProps {
   narrow?: boolean;
   /** False when the content scrolls itself, as a FlashList does. */
   scroll?: boolean;
+  /** For a screen that can do more offline than show what was last loaded. */
+  offlineMessage?: string;
   children?: ReactNode;
 }
 
 /** A signed-in screen: header, Offline banner, content and sticky bar, clear of the notch and the keyboard. */
-export function Page({ footer, narrow, scroll = true, children, ...header }: PageProps): ReactNode {
+export function Page({ footer, narrow, scroll = true, offlineMessage, children, ...header }: PageProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { role, isDestination } = use(SettingContext);
@@ -50,9 +52,10 @@ export function Page({ footer, narrow, scroll = true, children, ...header }: Pag
       <PageHeader {...header} maxWidth={maxWidth} />
       <OfflineBanner
         message={
-          role === 'judge'
+          offlineMessage ??
+          (role === 'judge'
             ? 'Judging carries on. Sheets are sent when the signal returns.'
-            : 'Showing what was last loaded. Changes need a connection.'
+            : 'Showing what was last loaded. Changes need a connection.')
         }
       />
       {scroll ? (

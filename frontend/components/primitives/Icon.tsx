@@ -12,10 +12,14 @@ export function Icon({
   name,
   size = 20,
   colour = 'muted',
+  ink,
 }: {
   name: IconName;
   size?: number;
   colour?: Colour;
+  /** A colour from outside the palette, such as a club's own. */
+  ink?: string;
 }): ReactNode {
-  return <MaterialIcons aria-hidden name={name} size={size} color={useColours()[colour]} />;
+  const colours = useColours();
+  return <MaterialIcons aria-hidden name={name} size={size} color={ink ?? colours[colour]} />;
 }

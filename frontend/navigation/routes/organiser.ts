@@ -4,6 +4,8 @@ import { OrganiserEventsScreen } from '../../screens/organiser/OrganiserEventsSc
 import { ReviewResultsScreen } from '../../screens/organiser/ReviewResultsScreen';
 import { TestEditorScreen } from '../../screens/organiser/TestEditorScreen';
 import { TestsScreen } from '../../screens/organiser/TestsScreen';
+import { EditPostScreen } from '../../screens/website/EditPostScreen';
+import { WebsiteScreen } from '../../screens/website/WebsiteScreen';
 import type { Routes } from './types';
 
 export interface OrganiserParams {
@@ -13,6 +15,8 @@ export interface OrganiserParams {
   Tests: undefined;
   TestEditor: { id?: string } | undefined;
   ReviewResults: { eventId: string; classId: string };
+  Website: { orgId?: string; part?: string } | undefined;
+  EditPost: { id: string };
 }
 
 export const organiserRoutes: Routes<OrganiserParams> = {
@@ -47,4 +51,11 @@ export const organiserRoutes: Routes<OrganiserParams> = {
     component: ReviewResultsScreen,
     under: 'OrganiserEvents',
   },
+  Website: {
+    path: 'site/:orgId?/:part?',
+    title: 'Website',
+    component: WebsiteScreen,
+    tab: { label: 'Website', icon: 'language' },
+  },
+  EditPost: { path: 'site-post/:id', title: 'Website', component: EditPostScreen, under: 'Website', fullScreen: true },
 };

@@ -1,3 +1,6 @@
+import { ClubSiteScreen } from '../../screens/clubs/ClubSiteScreen';
+import { ClubsScreen } from '../../screens/clubs/ClubsScreen';
+import { SiteSignInScreen } from '../../screens/clubs/SiteSignInScreen';
 import { EntriesScreen } from '../../screens/rider/EntriesScreen';
 import { EntryScreen } from '../../screens/rider/EntryScreen';
 import { EventScreen } from '../../screens/rider/EventScreen';
@@ -13,6 +16,10 @@ export interface RiderParams {
   Event: { id: string };
   Entry: { id: string };
   Results: { classId: string };
+  Clubs: undefined;
+  /** `path` is inside the site, such as /news. */
+  ClubSite: { slug: string; path?: string };
+  SiteSignIn: { slug: string; path?: string };
 }
 
 export const riderRoutes: Routes<RiderParams> = {
@@ -27,4 +34,13 @@ export const riderRoutes: Routes<RiderParams> = {
   Event: { path: 'event/:id', title: 'Event', component: EventScreen, under: 'Events' },
   Entry: { path: 'entry/:id', title: 'Entry', component: EntryScreen, under: 'Entries' },
   Results: { path: 'results/:classId', title: 'Results', component: ResultsScreen },
+  Clubs: { path: 'clubs', title: 'Clubs', component: ClubsScreen, tab: { label: 'Clubs', icon: 'groups' } },
+  ClubSite: { path: 'clubs/:slug', title: 'Club site', component: ClubSiteScreen, under: 'Clubs', fullScreen: true },
+  SiteSignIn: {
+    path: 'visit/:slug',
+    title: 'Club site',
+    component: SiteSignInScreen,
+    under: 'Clubs',
+    fullScreen: true,
+  },
 };

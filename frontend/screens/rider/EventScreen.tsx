@@ -2,6 +2,8 @@ import type { EventWithClasses } from '@equestrian/core/api/events';
 import { plural } from '@equestrian/core/text/plural';
 import { labelledDateTime } from '@equestrian/core/time/zones';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ClubLink } from '../../components/clubs/MyClubs';
 import { EventCard } from '../../components/events/EventCard';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
@@ -31,6 +33,9 @@ export function EventScreen({ params }: ScreenProps<'Event'>): ReactNode {
           <Row wrap gap="xl" align="flex-start">
             <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
               <EventCard event={event} />
+              <View>
+                <ClubLink {...event.organisation} />
+              </View>
             </Column>
             <Column style={{ flexGrow: 3, flexShrink: 1, flexBasis: 420 }}>
               <Section title="Classes">

@@ -2,6 +2,7 @@ import type { OwnEntry } from '@equestrian/core/api/entries';
 import { agendaOf } from '@equestrian/core/events/agenda';
 import type { ReactNode } from 'react';
 import { ProofPrompt } from '../../components/account/ProofPrompt';
+import { MyClubs } from '../../components/clubs/MyClubs';
 import { EntryCards, NoEntries } from '../../components/entries/EntryCards';
 import { Greeting } from '../../components/entries/Greeting';
 import { Loaded } from '../../components/feedback/Loaded';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactNode {
       <Greeting entries={entries.data ?? []} />
       <ProofPrompt />
       <Loaded read={entries}>{(all) => <Agenda entries={all} />}</Loaded>
+      <MyClubs />
     </Page>
   );
 }

@@ -1,0 +1,2 @@
+/** Only a browser can leave the app for a club's own pages. */
+export const leaveForSite: ((url: string) => void) | null = null;

@@ -1,0 +1,1 @@
+export const leaveForSite = (url: string): void => window.location.replace(url);
