@@ -29,7 +29,6 @@ test('a downloaded event is judged after a restart with no network, and sends it
   page = await device.restart();
   await expect(words(page, 'Ready offline')).toBeVisible();
   await openRunningOrder(page);
-  await expect(words(page, /times in AEST/)).toBeVisible();
   await button(page, 'Next rider').click();
   await expect(sheetOn(page).horse).toHaveText(/Horse 1/);
   await submitOpenSheet(page, 7);
@@ -63,6 +62,7 @@ test('scratchings and new times arrive when the signal returns, and marks stay',
   await context.setOffline(false);
   await expect(rideRow(page, 1)).toContainText('Scratched');
   await expect(rideRow(page, 2)).toContainText('09:07');
+  await expect(words(page, /times in AEST/)).toBeVisible();
   await expect(words(page, 'No. 2 Horse 2')).toBeVisible();
   await expect(rideRow(page, 3)).toContainText('Draft');
 

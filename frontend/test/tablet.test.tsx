@@ -4,6 +4,8 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import { App } from '../App';
+// Loaded here, so that compiling it does not count against a test's wait.
+import '../deferred';
 import { judging } from '../hooks/judging/engine';
 import { sendingSessions } from '../hooks/judging/sessions';
 import { EPOCH, EVENT, JUDGE, marked, SERVER, sheetId, showOf } from '../offline/test/show';

@@ -19,7 +19,8 @@ const seatOf = ({ ride }: SheetSummary): string => `${ride.classId}/${ride.posit
 function linesOf(shown: SheetSummary[], all: SheetSummary[], zone: Zone): Line[] {
   const wholeClasses = groupBy(all, seatOf);
   return [...groupBy(shown, seatOf)].flatMap(([seat, sheets]) => {
-    const { className = '', arena, position, startTime } = sheets[0]?.ride ?? {};
+    const { className, arena, position } = sheets[0].ride;
+    const startTime = sheets.find(({ ride }) => ride.startTime)?.ride.startTime;
     const { submitted, rides } = progressOf(wholeClasses.get(seat) ?? []);
     const when = startTime && `${formatDay(calendarDay(startTime, zone))}, times in ${zoneLabel(startTime, zone)}`;
     const detail = [`${arena} at ${position}`, when, `${submitted} of ${rides} submitted`].filter(Boolean).join(' · ');
