@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { Folder } from '../../offline/sheets/folder';
 import type { StorageState } from '../../offline/sheetStore';
+import { scopeOf } from '../../offline/storage/keys';
 import { judging } from './engine';
 
 function watchOverview(listener: () => void): () => void {
@@ -16,8 +17,10 @@ export const useFolders = (): Folder[] => useSyncExternalStore(watchOverview, ()
 export const useFolder = (folderId: string): Folder | null =>
   useSyncExternalStore(watchOverview, () => judging.store.folder(folderId));
 
-/** Whether there may be sheets to export. */
-export function useHoldsEvents(): boolean {
-  const { unreadable } = useStorageState();
-  return useFolders().length + unreadable > 0;
-}
+/** Whether there may be sheets to export, which can outlive their event's download. */
+export const useHoldsEvents = (): boolean =>
+  useSyncExternalStore(watchOverview, () => {
+    const { store } = judging;
+    const isHeld = store.folders().length > 0 || store.state().unreadable > 0;
+    return isHeld || store.records.values().some(({ folderId }) => scopeOf(folderId));
+  });
