@@ -10,6 +10,7 @@ import { jobHandlers } from './jobs/handlers';
 import { actorWithToken } from './services/accounts/sessions';
 import type { Context } from './services/context';
 import { claimDatabase } from './services/server';
+import { ownDomainOf } from './sites/ownDomains';
 
 export interface App {
   server: FastifyInstance;
@@ -29,7 +30,7 @@ export async function createApp(config: Config, engine: Engine, now = (): Date =
   await engine.migrate();
   await claimDatabase(engine.db, config);
   const queue = await startQueue(engine, (error) => server.log.error({ err: withoutParameters(error) }));
-  const push = socketPush();
+  const push = socketPush((request) => !ownDomainOf(config, request));
   const context: Context = { db: engine.db, now, config, queue, push, mailer: mailerFor(config) };
 
   await addRoutes(server, context);

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { StartError } from './startError';
 
 const LOOPBACK = ['127.0.0.1', '::1', 'localhost'];
+const DOMAINS_FORM = 'must be a list such as www.example.org=wattle-creek,example.net=red-gum';
 
 const Environment = z.object({
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535, 'must be a port number').default(3000),
@@ -20,6 +21,17 @@ const Environment = z.object({
     .optional(),
   MAIL_FROM: z.email('must be an email address').optional(),
   TRUST_PROXY: z.string().optional(),
+  SITE_DOMAINS: z
+    .string()
+    .toLowerCase()
+    .transform((list) => list.split(',').filter((pair) => pair.trim()))
+    .transform((pairs) => pairs.map((pair) => pair.split('=').map((part) => part.trim())))
+    .pipe(
+      z.array(
+        z.tuple([z.hostname(DOMAINS_FORM), z.string(DOMAINS_FORM).regex(/^[a-z0-9-]+$/, DOMAINS_FORM)], DOMAINS_FORM),
+      ),
+    )
+    .default([]),
 });
 
 export interface Config {
@@ -34,6 +46,8 @@ export interface Config {
   mailFrom: string;
   /** The addresses of the reverse proxies whose X-Forwarded headers are believed. */
   trustProxy: string | false;
+  /** The slug of the club whose public pages each domain shows. */
+  siteDomains: Map<string, string>;
 }
 
 export function readConfig(variables: NodeJS.ProcessEnv, { demo }: { demo: boolean }): Config {
@@ -51,6 +65,9 @@ export function readConfig(variables: NodeJS.ProcessEnv, { demo }: { demo: boole
   if (!LOOPBACK.includes(env.HOST) && !env.PUBLIC_URL) {
     throw new StartError('Set PUBLIC_URL to the address that people will use, so that links lead to this server.');
   }
+  const siteDomains = new Map(env.SITE_DOMAINS);
+  if (siteDomains.has(hostname))
+    throw new StartError(`SITE_DOMAINS can't include ${hostname}, where the app itself is.`);
   return {
     demo,
     port: env.PORT,
@@ -61,5 +78,6 @@ export function readConfig(variables: NodeJS.ProcessEnv, { demo }: { demo: boole
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `no-reply@${hostname}`,
     trustProxy: env.TRUST_PROXY ?? false,
+    siteDomains,
   };
 }

@@ -1,4 +1,4 @@
-import type { Server as HttpServer } from 'node:http';
+import type { IncomingMessage, Server as HttpServer } from 'node:http';
 import type { PushMessages, PushName } from '@equestrian/core/api/notifications';
 import { Server } from 'socket.io';
 
@@ -13,8 +13,13 @@ export interface PushServer extends Pusher {
   close(): void;
 }
 
-export function socketPush(): PushServer {
-  const io = new Server({ path: '/api/socket', serveClient: false, maxHttpBufferSize: 10_000 });
+export function socketPush(isServed: (request: IncomingMessage) => boolean): PushServer {
+  const io = new Server({
+    path: '/api/socket',
+    serveClient: false,
+    maxHttpBufferSize: 10_000,
+    allowRequest: (request, decide) => decide(null, isServed(request)),
+  });
   // To socket.io an empty list of rooms means everyone.
   const toRooms = (ids: readonly string[]): ReturnType<typeof io.to> | null =>
     ids.length > 0 ? io.to([...ids]) : null;

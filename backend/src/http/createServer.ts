@@ -8,6 +8,8 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import type { Config } from '../config';
 import { Mailbox } from '../gateways/mail';
 import type { Context } from '../services/context';
+import { routedUrl } from '../sites/ownDomains';
+import { serveSites } from '../sites/serveSites';
 import { guardRoutes } from './guard';
 import { serveMailbox } from './mailbox';
 import { replyWithRefusal } from './refusals';
@@ -16,7 +18,12 @@ import { serveWebApp } from './webApp';
 
 export function createServer(config: Config): FastifyInstance {
   // Request lines are not logged: their addresses can hold sign-in tokens.
-  return Fastify({ logger: { level: 'warn' }, trustProxy: config.trustProxy, forceCloseConnections: 'idle' })
+  return Fastify({
+    logger: { level: 'warn' },
+    trustProxy: config.trustProxy,
+    forceCloseConnections: 'idle',
+    rewriteUrl: (request) => routedUrl(config, request),
+  })
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
     .setErrorHandler(replyWithRefusal);
@@ -54,5 +61,6 @@ export async function addRoutes(server: FastifyInstance, context: Context): Prom
     { prefix: '/api' },
   );
   if (context.config.demo && context.mailer instanceof Mailbox) serveMailbox(server, context.mailer);
+  await serveSites(server, context);
   await serveWebApp(server);
 }

@@ -26,10 +26,17 @@ function asRefusal(error: FastifyError): Refusal | null {
   return status < 500 ? new Refusal(422, 'unreadable', `We couldn't read that request: ${error.message}`) : null;
 }
 
-export function replyWithRefusal(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+type Problem = Pick<Refusal, 'code' | 'message' | 'fields'> & { status: number };
+
+/** What to tell the caller. A fault of our own is logged, and its details kept from them. */
+export function refusalFor(error: FastifyError, request: FastifyRequest): Problem {
   const refusal = asRefusal(error);
-  if (refusal)
-    return reply.code(refusal.status).send({ code: refusal.code, message: refusal.message, fields: refusal.fields });
+  if (refusal) return refusal;
   request.log.error({ err: withoutParameters(error), route: request.routeOptions.url });
-  return reply.code(500).send({ code: 'server-fault', message: 'Something went wrong on the server. Try again.' });
+  return { status: 500, code: 'server-fault', message: 'Something went wrong on the server. Try again.' };
+}
+
+export function replyWithRefusal(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { status, code, message, fields } = refusalFor(error, request);
+  return reply.code(status).send({ code, message, fields });
 }

@@ -9,10 +9,12 @@ import {
   SlugParams,
   ThemeChange,
 } from '@equestrian/core/api/sites';
+import { Preview, PreviewRequest } from '@equestrian/core/api/sitePosts';
 import type { Context } from '../../services/context';
 import { readClub, searchClubs } from '../../services/clubSites/clubs';
 import { readSite, renameClub, saveTheme } from '../../services/clubSites/theme';
 import { endVisit, startVisit } from '../../services/clubSites/visits';
+import { previewSite } from '../../sites/preview';
 import { ACCOUNT, type Api } from '../api';
 import { accountOf } from '../guard';
 
@@ -70,6 +72,19 @@ export function siteRoutes(api: Api, context: Context): void {
       },
     },
     (request) => saveTheme(context, accountOf(request), request.params.id, request.body),
+  );
+  api.post(
+    '/sites/:id/preview',
+    {
+      config: ACCOUNT,
+      schema: {
+        summary: 'Draw a page with unsaved changes',
+        params: IdParams,
+        body: PreviewRequest,
+        response: { 200: Preview },
+      },
+    },
+    (request) => previewSite(context, accountOf(request), request.params.id, request.body),
   );
   api.put(
     '/sites/:id/name',

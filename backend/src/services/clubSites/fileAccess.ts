@@ -46,7 +46,6 @@ export function isPreviewKey(context: Context, file: FileFacts, key: string): bo
 
 /** A document follows its own switch. A picture is seen by whoever can see somewhere that it is published. */
 export async function maySee({ db }: Context, owner: SiteOwner, audience: Audience, file: FileFacts): Promise<boolean> {
-  if (file.orgId !== owner.id) return false;
   if (file.kind === 'document') return audience.isMember || !file.membersOnly;
   if (themePictures(owner.theme).includes(file.id)) return true;
   return (await db.$count(posts, and(arrayContains(posts.liveFileIds, [file.id]), openTo(audience, posts)))) > 0;

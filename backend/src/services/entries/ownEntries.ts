@@ -44,8 +44,13 @@ async function asRiderSees(context: Context, rides: Ride[]): Promise<OwnEntry[]>
   }));
 }
 
-export async function listOwnEntries(context: Context, account: Account, query: PageQuery): Promise<Page<OwnEntry>> {
-  const { items, next } = await page(ridesWhere(context, visibleTo(account)), query);
+export async function listOwnEntries(
+  context: Context,
+  account: Account,
+  query: PageQuery,
+  only?: SQL,
+): Promise<Page<OwnEntry>> {
+  const { items, next } = await page(ridesWhere(context, and(visibleTo(account), only)), query);
   return { items: await asRiderSees(context, items), next };
 }
 
