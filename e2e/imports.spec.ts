@@ -34,7 +34,7 @@ test('a start list is refused by row, then previewed, asked about and imported',
     await workbook({ List: rows.map((row) => row.split(',')) }),
     'draw.xlsx',
   );
-  await expect(button(page, 'Import 3 rides')).toBeDisabled();
+  await expect(button(page, '1 question to answer')).toBeDisabled();
   await page.getByRole('radio', { name: /The same ride/ }).click();
   await expectAccessible(page);
   await page.getByRole('tab', { name: /All rides/ }).click();

@@ -50,6 +50,7 @@ test.each(
         'COLLECTIVES:',
         'Paces',
         'Rider coefficient 2',
+        '-----',
       ),
     'wrapped lines from a document': () =>
       paste(

@@ -126,15 +126,17 @@ test('every problem is named by its row, and nothing is written', async () => {
   expect(await show.entries()).toEqual([]);
 });
 
-test('rides under an unknown heading do not fall into the class above', async () => {
-  const { body } = await show.preview([
-    'Time,Rider,Horse',
-    'Novice 2C',
-    '2pm,Al Fry,Pip',
-    'Medium 4A',
-    '3pm,Di Ng,Tex',
-  ]);
-  expect(body.fields).toEqual({ 'Row 5': expect.stringContaining('“Medium 4A”') });
+test.each(['Medium 4A', 'Class 9', 'Arena 2 - Medium 4A'])(
+  'rides under the unknown heading %s do not fall into the class above',
+  async (heading) => {
+    const { body } = await show.preview(['Time,Rider,Horse', 'Novice 2C', '2pm,Al Fry,Pip', heading, '3pm,Di Ng,Tex']);
+    expect(body.fields).toEqual({ 'Row 5': expect.stringContaining(`“${heading}”`) });
+  },
+);
+
+test("a formula's error is reported, not read as an empty cell", async () => {
+  const broken = withSheetXml((xml) => xml.replace(/<c r="D2".*?<\/c>/, '<c r="D2" t="e"><f>A0</f><v>#REF!</v></c>'));
+  expect((await show.preview(await broken)).body.message).toMatch(/^Row 2: “#REF!” isn't a bridle number/);
 });
 
 const manyRows = (count) => [

@@ -69,7 +69,9 @@ export const TestForm = z.custom<TestValues>().transform(({ name, movements, pri
     ...(preset === 'pointsOnly' ? { ...ownRules, errorPenalties } : preset && PENALTY_PRESETS[preset].rules),
   });
   for (const { path, message } of error?.issues ?? []) {
-    context.addIssue({ code: 'custom', path, message, ...FIELD_FOR[String(path[0])] });
+    // A coefficient's box is too narrow for a sentence.
+    const words = path.at(-1) === 'coefficient' ? 'Use 1–10.' : message;
+    context.addIssue({ code: 'custom', path, message: words, ...FIELD_FOR[String(path[0])] });
   }
   if (!preset)
     context.addIssue({ code: 'custom', path: ['preset'], message: 'Choose the penalties that this test uses.' });

@@ -11,7 +11,6 @@ import { FileGuide } from '../../components/organiser/imports/FileGuide';
 import { Preview } from '../../components/organiser/imports/Preview';
 import { NotYours } from '../../components/organiser/NotYours';
 import { Button } from '../../components/primitives/Button';
-import { Text } from '../../components/primitives/Text';
 import { useManagedEvent } from '../../hooks/organiser/useEventBuilder';
 import { useStartListImport } from '../../hooks/organiser/useStartListImport';
 import type { ScreenProps } from '../../navigation/routes/types';
@@ -38,17 +37,15 @@ function Importer({ event }: { event: EventWithClasses }): ReactNode {
 
   const footer = file && (
     <>
-      {unanswered > 0 && (
-        <Text variant="label" colour="warning">
-          {plural(unanswered, 'question')} to answer first
-        </Text>
-      )}
       {report ? (
         <>
           <Button {...choose} icon={undefined} label="Change file" variant="outlined" />
           <Button
-            label={`Import ${plural(report.rows.length, 'ride')}`}
-            icon="check"
+            label={
+              unanswered > 0
+                ? `${plural(unanswered, 'question')} to answer`
+                : `Import ${plural(report.rows.length, 'ride')}`
+            }
             busy={job.isImporting}
             disabled={job.disabled || unanswered > 0}
             onPress={() => job.confirm(finish)}

@@ -42,6 +42,7 @@ function markedLines(lines: TestLine[]): TestLine[] {
   let isAside = false;
   return lines.slice(first).flatMap((line) => {
     const words = plainWords(filledCells(line).join(' '));
+    if (words === '') return [];
     if (line.no === null) {
       const isHeading = namesCollectives(line.text || words) && !hasValue(line);
       const isPrint = TOTAL.test(words) || SMALL_PRINT.test(words);

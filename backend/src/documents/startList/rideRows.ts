@@ -20,20 +20,23 @@ export function riderOf(row: RideRow): string {
   return cellOf(row, 'rider') || (first.endsWith(` ${last}`) ? first : `${first} ${last}`.trim());
 }
 
+const LOOKS_LIKE_HEADING = /^class\b|^(arena|ring) \w+ ?[-–—:,] ?\w/i;
+
 function kindOf(row: RideRow, classes: ClassFinder<unknown>): 'ride' | 'heading' | 'other' {
   const [rider, horse] = [riderOf(row), cellOf(row, 'horse')];
   if (saysScratched(cellOf(row, 'status')) || saysScratched(cellOf(row, 'time'))) return 'other';
   const filled = filledCells(row);
+  const [first = ''] = filled;
+  const isAlone = new Set(filled).size === 1;
+  // Also when it is none of the event's classes, or its rides would fall into the class above.
+  if (isAlone && (classes.inHeading(first) || (!filled.some(isInterlude) && LOOKS_LIKE_HEADING.test(first))))
+    return 'heading';
   if (namesNobody(rider) && namesNobody(horse)) {
-    if (filled.some(isInterlude) || filled.every(namesNobody))
-      return classes.named(filled[0] ?? '') && filled.length === 1 ? 'heading' : 'other';
+    if (filled.some(isInterlude) || filled.every(namesNobody)) return 'other';
     if (/\p{L}/u.test(rider + horse) || (cellOf(row, 'bridleNo') && cellOf(row, 'class'))) return 'ride';
   } else if (rider && horse && rider !== horse) {
     return 'ride';
   }
-  const [first = ''] = filled;
-  const isAlone = new Set(filled).size === 1;
-  if (isAlone && classes.inHeading(first)) return 'heading';
   if (isNote(first) && !classes.named(first)) return 'other';
   // Half a ride is a mistake to report, never a row to pass over.
   if (!namesNobody(rider) || !namesNobody(horse)) return filled.length > 1 && isAlone ? 'heading' : 'ride';

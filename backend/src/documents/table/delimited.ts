@@ -2,7 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { COLUMN_LIMIT, FILLED_ROW_LIMIT, tidy, tooManyColumns, tooManyRows, unreadable, type Row } from './rows';
 
 /** Spreadsheets save formatted rows as bare separators, and those are not free to read. */
-const RECORD_LIMIT = 70_000;
+export const RECORD_LIMIT = 70_000;
 
 /** The separator that splits the opening lines best. Commas turn up inside names, so they lose a tie. */
 function separatorOf(text: string): string {

@@ -1,7 +1,7 @@
 import { detect } from 'chardet';
 import iconv from 'iconv-lite';
-import { readDelimited } from './delimited';
-import { unreadable, type Sheet } from './rows';
+import { readDelimited, RECORD_LIMIT } from './delimited';
+import { tooManyRows, unreadable, type Sheet } from './rows';
 import { readWorkbook } from './workbook';
 
 const SAVE_AGAIN = 'Open it in your spreadsheet program and save it as .xlsx or CSV.';
@@ -21,6 +21,8 @@ export async function readTable(bytes: Buffer): Promise<Sheet[]> {
   const [, advice] = OTHER_FORMATS.find(([format]) => format.test(start)) ?? [];
   if (advice) throw unreadable(advice);
 
+  // Decoding megabytes takes a while, so a file of far too many lines is turned away first.
+  if (bytes.toString('latin1').split('\n', RECORD_LIMIT + 1).length > RECORD_LIMIT) throw tooManyRows();
   const encoding = detect(bytes) ?? '';
   if (!iconv.encodingExists(encoding)) throw unreadable(`That file isn't text. ${SAVE_AGAIN}`);
   return [{ name: '', rows: readDelimited(iconv.decode(bytes, encoding)) }];

@@ -25,12 +25,12 @@ export const tooManyRows = (): Refusal =>
 export const tooManyColumns = (): Refusal =>
   tooLarge(`That file has over ${COLUMN_LIMIT} columns. Delete the ones that you don't need.`);
 
-/** Drops what cannot be seen or stored, and keeps line breaks. */
+/** Drops what cannot be seen or stored, and keeps line breaks and the joiners that emoji and some scripts need. */
 export function tidy(cell: string): string {
   return cell
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
-    .replace(/(?!\n)[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
+    .replace(/(?!\n|(?<=[^ -~])\p{Join_Control})[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
     .normalize('NFC')
     .trim();
 }

@@ -1,7 +1,8 @@
+import { zipSync } from 'fflate';
 import readWorkbookSheets from 'read-excel-file/node';
 import { Refusal } from '../../refusal';
 import { FILLED_ROW_LIMIT, tidy, tooManyRows, unreadable, type Sheet } from './rows';
-import { refuseOversizedWorkbook } from './workbookSize';
+import { unpackWorkbook } from './unpackWorkbook';
 
 /** A spreadsheet's dates have no zone, and a time with no date falls on its day zero, in 1899 or 1904. */
 function dateText(date: Date): string {
@@ -19,10 +20,18 @@ function cellText(value: unknown): string {
   return value === null ? '' : tidy(String(value));
 }
 
+/** The reader would give "#REF!" as an empty cell, and an empty coefficient means 1. */
+function withErrorsAsText(bytes: Buffer): Buffer {
+  const files = unpackWorkbook(bytes).map(([name, xml]) => [
+    name,
+    Buffer.from(xml.replace(/(<(?:\w+:)?c\s[^<>]{0,200}?\bt=)"e"/g, '$1"str"')),
+  ]);
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
+}
+
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    refuseOversizedWorkbook(bytes);
-    const filled = (await readWorkbookSheets(bytes)).filter(({ data }) => data.length > 0);
+    const filled = (await readWorkbookSheets(withErrorsAsText(bytes))).filter(({ data }) => data.length > 0);
     const sheets = filled.map(({ sheet, data }) => ({
       name: tidy(sheet),
       rows: data.flatMap((values, index) => {

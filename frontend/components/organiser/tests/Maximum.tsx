@@ -1,5 +1,5 @@
 import { maxPointsOfRows, TestForm } from '@equestrian/core/tests/testForm';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Banner } from '../../feedback/Banner';
 import { FormNumber } from '../../forms/fields';
@@ -9,6 +9,14 @@ import { Text } from '../../primitives/Text';
 import type { EditorForm } from './editorForm';
 
 export function PrintedMaximum({ form }: { form: EditorForm }): ReactNode {
+  const { control, setValue } = form;
+  const [rows, printedMax] = useWatch({ control, name: ['movements', 'printedMax'] });
+  const maxPoints = maxPointsOfRows(rows);
+  const isFaulted = !!useFormState({ control, name: 'printedMax' }).errors.printedMax;
+  // Its fault is usually mended in another field, which would leave the message behind.
+  useEffect(() => {
+    if (isFaulted) setValue('printedMax', printedMax, { shouldValidate: true });
+  }, [isFaulted, maxPoints, printedMax, setValue]);
   return (
     <FormNumber
       form={form}
@@ -40,8 +48,10 @@ export function SaveProblem({ form: { control }, refusal }: { form: EditorForm; 
   const { submitCount } = useFormState({ control });
   const values = useWatch({ control });
   const fault = submitCount > 0 ? TestForm.safeParse(values).error?.issues[0] : undefined;
-  const [, index] = fault?.path ?? [];
+  const [, index, part] = fault?.path ?? [];
   const message =
-    fault && typeof index === 'number' ? `Movement ${index + 1}: ${fault.message}` : (fault?.message ?? refusal);
+    fault && typeof index === 'number'
+      ? `Movement ${index + 1}'s ${part === 'text' ? 'wording' : 'coefficient'}: ${fault.message}`
+      : (fault?.message ?? refusal);
   return message && <Banner tone="error" message={message} style={{ width: '100%' }} />;
 }

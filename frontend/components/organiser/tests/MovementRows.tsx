@@ -62,6 +62,7 @@ function MovementFields({ form, index, onInsert, onRemove }: MovementFieldsProps
         <Chip
           role="checkbox"
           label="Collective"
+          icon={collective.value ? 'check-box' : 'check-box-outline-blank'}
           chosen={collective.value}
           onPress={() => collective.onChange(!collective.value)}
         />

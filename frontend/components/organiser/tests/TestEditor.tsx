@@ -34,7 +34,7 @@ export function TestEditor({ orgId, test }: { orgId: string; test?: ListedTest }
     onDone: (): void => leave(go.back),
   });
   const leave = useLeaveGuard(saving.unsaved);
-  const form = { control: saving.control };
+  const form = { control: saving.control, setValue: saving.setValue };
   const rows = useFieldArray({ control: saving.control, name: 'movements' });
 
   async function take({ name, movements, printedMax }: TestReading): Promise<boolean> {

@@ -26,14 +26,14 @@ function cellsSpanned(xml: string): number {
   return rows * columns;
 }
 
-/** Measures what really comes out of the archive, since the sizes that it declares can be wrong. */
-export function refuseOversizedWorkbook(bytes: Buffer): void {
+/** A workbook's XML by file name. It measures what really comes out, since the sizes that an archive declares can be wrong. */
+export function unpackWorkbook(bytes: Buffer): [name: string, xml: string][] {
   let inflated = 0;
-  const parts: Uint8Array[][] = [];
+  const parts = new Map<string, Uint8Array[]>();
   const archive = new Unzip((file) => {
     if (!/\.xml(\.rels)?$/.test(file.name)) return;
     const chunks: Uint8Array[] = [];
-    parts.push(chunks);
+    parts.set(file.name, chunks);
     file.ondata = (error, chunk) => {
       if (error) throw error;
       inflated += chunk.length;
@@ -48,6 +48,7 @@ export function refuseOversizedWorkbook(bytes: Buffer): void {
       throw tooLarge('That workbook holds far more than a list. Copy the list into a new workbook, or save it as CSV.');
     }
   }
-  const cells = parts.reduce((sum, chunks) => sum + cellsSpanned(Buffer.concat(chunks).toString()), 0);
-  if (cells > CELL_LIMIT) throw tooManyRows();
+  const files = [...parts].map(([name, chunks]): [string, string] => [name, Buffer.concat(chunks).toString()]);
+  if (files.reduce((sum, [, xml]) => sum + cellsSpanned(xml), 0) > CELL_LIMIT) throw tooManyRows();
+  return files;
 }
