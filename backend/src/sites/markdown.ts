@@ -73,5 +73,5 @@ export function summarise(text: string): string {
     )
     .join(' ')
     .trim();
-  return words.length <= SUMMARY_LENGTH ? words : `${words.slice(0, SUMMARY_LENGTH).replace(/\W+\w*$/, '')}…`;
+  return words.length <= SUMMARY_LENGTH ? words : `${words.slice(0, SUMMARY_LENGTH).replace(/[\s,.;:]+\S*$/, '')}…`;
 }

@@ -112,7 +112,7 @@ export function OwnEntries({ entries, heading: Heading }: Headed & { entries: Ow
               </a>
             </Heading>
             <p class="muted">
-              {[entry.event.name, entry.arena, entry.bridleNo && `Bridle no.\u00a0${entry.bridleNo}`]
+              {[entry.event.name, entry.arena, entry.bridleNo && `Bridle\u00a0no.\u00a0${entry.bridleNo}`]
                 .filter(Boolean)
                 .join(' · ')}
             </p>

@@ -41,6 +41,8 @@ header { display: flex; flex-direction: column; background: var(--deep); color: 
 .thumb { aspect-ratio: 3 / 2; overflow: hidden }
 .thumb:empty { background: linear-gradient(115deg, var(--brand) 46%, var(--accent) 0 58%, var(--brand) 0 62%, var(--deep) 0) }
 .stories li:nth-child(even) .thumb:empty { background: linear-gradient(115deg, var(--deep) 30%, var(--accent) 0 42%, var(--deep) 0 46%, var(--brand) 0) }
+.sponsors ul { display: grid; grid-template-columns: repeat(auto-fill, minmax(clamp(140px, 16vw, 220px), 1fr)) }
+.sponsors li { max-width: none }
 .cards > div { border-top: 6px solid var(--brand) }
 @media (max-width: 560px) { .thumb:empty { height: 14px; aspect-ratio: auto } }
 

@@ -6,7 +6,7 @@ section, .welcome { margin-top: clamp(36px, 5vw, 60px) }
 .section-head a { display: flex; flex: none; align-items: center; min-height: 44px; font-size: .9rem; font-weight: 700 }
 .page-head .above { margin-bottom: 10px; font-size: .95rem; font-weight: 600 }
 .page-body { padding-top: clamp(24px, 4vw, 44px) }
-.item-title { line-height: 1.25 }
+.item-title { line-height: 1.25; text-wrap: pretty }
 .item-title a { color: inherit; text-decoration: none }
 .item-title a:hover { text-decoration: underline }
 .note { color: var(--link); font-size: .875rem; font-weight: 700 }

@@ -3,7 +3,7 @@ export const FRAME = `
 * { box-sizing: border-box; margin: 0 }
 html { -webkit-text-size-adjust: 100% }
 body { display: flex; flex-direction: column; min-height: 100vh; background: var(--page); color: var(--ink);
-  font: 1rem/1.6 'Plus Jakarta Sans', system-ui, sans-serif; overflow-wrap: anywhere }
+  font: 1rem/1.6 'Plus Jakarta Sans', system-ui, sans-serif; word-spacing: .07em; overflow-wrap: anywhere }
 main { flex: 1; min-width: 0; padding-bottom: clamp(40px, 7vw, 80px) }
 ul { padding: 0; list-style: none }
 img, svg { display: block; max-width: 100% }
