@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
+import { readyToJudge } from '../../backend/test/support/show';
 import { button, field } from './app';
+import { openRide, setUpTablet } from './tablet';
 
 /** The judge's sheet that is open on `page`, driven as a penciller would. */
 export function sheetOn(page) {
@@ -54,4 +56,24 @@ export function sheetOn(page) {
     },
   };
   return sheet;
+}
+
+/** Makes a class of its own, downloads it, cuts the network and opens the first ride. Its test has five rows. */
+export async function openFirstSheet(page, origin, details = {}) {
+  const made = await readyToJudge(origin, { rides: 3, ...details });
+  await setUpTablet(page, made.judge);
+  await page.context().setOffline(true);
+  await openRide(page, 1);
+  const sheet = sheetOn(page);
+  await expect(sheet.horse).toHaveText('Horse 1');
+
+  /** Restores the network, and waits until the server has counted a sheet for the ride. */
+  async function received(bridleNo) {
+    await page.context().setOffline(false);
+    const find = async () =>
+      (await made.show.organiser.get(`${made.show.path}/sheets`)).sheets.find((each) => each.bridleNo === bridleNo);
+    await expect.poll(async () => (await find()).status, { timeout: 45_000 }).toBe('submitted');
+    return (await find()).content;
+  }
+  return { ...made, sheet, received };
 }

@@ -15,7 +15,7 @@ export interface Desk extends Moment {
   test: ScoringTest & PenaltyRules;
   past: Moment[];
   future: Moment[];
-  /** Changes in the same run, such as the letters of one comment, are undone together. */
+  /** What was last entered, until the pen moves. The letters of a comment, or digits of a mark, are undone together. */
   run: string | null;
   /** Above 0, this judge has lately given the comment before the mark. */
   habit: number;

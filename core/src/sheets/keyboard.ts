@@ -62,7 +62,7 @@ const typeWords = (desk: Desk, text: string): Desk => ({ ...write(desk, text), t
 function startMark(desk: Desk, digits: string): Desk {
   const no = desk.pen.marking;
   const marked = giveMark(desk, Number(digits), false);
-  return no === null ? marked : { ...marked, run: 'mark', typing: { kind: 'mark', no, digits } };
+  return no === null ? marked : { ...marked, typing: { kind: 'mark', no, digits } };
 }
 
 function retypeMark(desk: Desk, no: number, digits: string, mark: number): Desk {
@@ -92,12 +92,12 @@ function rubOut(desk: Desk): Desk {
   return freshText(shorter.content, shorter.pen).trim() ? shorter : { ...shorter, typing: null };
 }
 
-/** Tab after a mark leaves its comment open, as on a form. With nothing typed, either key skips the movement. */
+/** Tab after a mark leaves its comment open, as on a form. With nothing just entered, either key skips the movement. */
 function moveOn(desk: Desk, key: 'Enter' | 'Tab'): Desk {
   const { typing, content, pen } = desk;
   if (key === 'Tab' && typing?.kind === 'mark') return { ...desk, typing: null };
   const ahead = pen.marking ?? 'remarks';
-  if (!typing && pen.noting === ahead) return skip(desk);
+  if (!typing && !desk.run && pen.noting === ahead) return skip(desk);
   if (pen.noting === ahead) return { ...withPen(desk, pen), notice: desk.notice };
   return { ...withPen(desk, penAt(content, pen.marking, ahead, pen.justMarked)), notice: desk.notice };
 }

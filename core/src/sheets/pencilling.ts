@@ -31,7 +31,7 @@ export function giveMark(desk: Desk, mark: number, followsHabit = true): Desk {
   const habit = isChange ? desk.habit : habitAfter(desk, before.comment !== '');
   const notesAhead = before.comment !== '' || (followsHabit && habit > 0);
   const marked = record(desk, content, penAt(content, next, notesAhead ? (next ?? 'remarks') : no, no));
-  return { ...marked, habit, notice: changeNotice(desk, no, before.mark, mark) };
+  return { ...marked, run: 'mark', habit, notice: changeNotice(desk, no, before.mark, mark) };
 }
 
 export function changeNotice({ test }: Desk, no: number, before: number | null, mark: number): string | null {
@@ -60,7 +60,8 @@ export function write(desk: Desk, text: string): Desk {
 
 export function addPhrase(desk: Desk, phrase: string): Desk {
   const { content, pen } = desk;
-  return record(desk, withText(content, pen.noting, joinPhrase(textOf(content, pen.noting), phrase)));
+  const text = joinPhrase(textOf(content, pen.noting), phrase);
+  return { ...record(desk, withText(content, pen.noting, text)), run: 'phrase' };
 }
 
 export function noteOn(desk: Desk, note: Note): Desk {
