@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
 import { Text } from '../primitives/Text';
 import { space } from '../theme/scales';
@@ -8,6 +8,9 @@ import { Working } from './Working';
 
 /** Room for the movement just marked above the current one, and for a glimpse of the next. */
 const ROOM = { above: 84, below: 96 };
+
+// As a flex box, a browser's scroller has every row laid out again for one mark, which takes six times as long.
+const PLAIN_FLOW = Platform.select({ web: { display: 'block' } as unknown as ViewStyle });
 
 export function MovementList(): ReactNode {
   const open = useThisSheet();
@@ -30,16 +33,8 @@ export function MovementList(): ReactNode {
   }
 
   useEffect(() => {
-    let frame = requestAnimationFrame(reveal);
-    const stop = open.state.subscribe((now, before) => {
-      if (now.desk.pen.marking === before.desk.pen.marking) return;
-      cancelAnimationFrame(frame);
-      frame = requestAnimationFrame(reveal);
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      stop();
-    };
+    reveal();
+    return open.settled.subscribe((now, before) => now.desk.pen.marking === before.desk.pen.marking || reveal());
   });
 
   return (
@@ -48,6 +43,7 @@ export function MovementList(): ReactNode {
       role="region"
       aria-label="Movements"
       tabIndex={0}
+      style={PLAIN_FLOW}
       keyboardShouldPersistTaps="always"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (port.current.offset = nativeEvent.contentOffset.y)}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
+import { useSettledState, useThisSheet } from '../../hooks/sheet/useSheetState';
 import { Button, type ButtonProps } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 import { space } from '../theme/scales';
@@ -22,7 +22,7 @@ export function SheetActions(): ReactNode {
 }
 
 function Progress(): ReactNode {
-  const words = useSheetState(
+  const words = useSettledState(
     ({ score, sheet: { test } }) =>
       `${test.movements.length - score.unmarked.length} of ${test.movements.length} marked`,
   );
@@ -35,7 +35,7 @@ function Progress(): ReactNode {
 
 export function ReviewButton(look: Omit<ButtonProps, 'onPress'>): ReactNode {
   const open = useThisSheet();
-  const isReady = useSheetState(({ score }) => score.unmarked.length === 0 || score.outcome !== 'completed');
+  const isReady = useSettledState(({ score }) => score.unmarked.length === 0 || score.outcome !== 'completed');
   return (
     <Button
       aria-label="Review and submit"

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useJudgeHabit, useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
+import { useJudgeHabit, useSettledState, useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
 import { useGo } from '../../navigation/useGo';
 import { Icon } from '../primitives/Icon';
 import { IconButton, OnGreenHeader } from '../primitives/IconButton';
@@ -29,10 +29,10 @@ export function SheetHeader({ layout }: { layout: Layout }): ReactNode {
   }));
   const isPhone = layout === 'phone';
   const where = isPractice ? 'Counts for nothing' : `${ride.className} at ${ride.position}`;
-  const about = [ride.riderName, (!isPhone || !ride.riderName) && where].filter(Boolean).join(' · ');
+  const about = [ride.riderName, (layout === 'three panes' || !ride.riderName) && where].filter(Boolean).join(' · ');
   const standing = (
     <Row gap="lg" justify="space-between">
-      <Total isSmall={isPhone} />
+      <Total isSmall={layout !== 'three panes'} />
       <SaveState />
     </Row>
   );
@@ -93,7 +93,7 @@ export function SheetHeader({ layout }: { layout: Layout }): ReactNode {
 function Total({ isSmall }: { isSmall: boolean }): ReactNode {
   const styles = useStyles();
   const hidesPercent = useJudgeHabit('hidesPercent');
-  const { total, maxPoints, outcome, percent, percentSoFar } = useSheetState(({ score }) => score);
+  const { total, maxPoints, outcome, percent, percentSoFar } = useSettledState(({ score }) => score);
   const words = { colour: 'onHeader', tabular: true, maxFontSizeMultiplier: LARGEST_TEXT } as const;
   const variant = isSmall ? 'heading' : 'title';
   return (

@@ -1,7 +1,7 @@
 import { OUTCOME_LABELS } from '@equestrian/core/scoring/vocabulary';
 import { workingOf } from '@equestrian/core/sheets/review';
 import type { ReactNode } from 'react';
-import { useJudgeHabit, useSheetState } from '../../hooks/sheet/useSheetState';
+import { useJudgeHabit, useSettledState } from '../../hooks/sheet/useSheetState';
 import { Card } from '../primitives/Card';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -11,7 +11,7 @@ import { PenaltyChips } from './PenaltyChips';
 export function Working({ isReview = false }: { isReview?: boolean }): ReactNode {
   const hidesPercent = useJudgeHabit('hidesPercent');
   // Selected as text, so that typing a comment does not draw it again.
-  const lines = useSheetState(({ desk: { test, content }, sheet, score: { outcome } }) => {
+  const lines = useSettledState(({ desk: { test, content }, sheet, score: { outcome } }) => {
     const { points, percent } = workingOf(test, content);
     const reason = content.errors > test.errorPenalties.length ? 'Errors of course' : content.outcomeReason;
     const ending = outcome === 'completed' ? percent : [{ label: OUTCOME_LABELS[outcome], figure: reason }];

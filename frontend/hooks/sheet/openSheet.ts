@@ -27,6 +27,8 @@ const isSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a)
 export class OpenSheet {
   readonly ref: SheetRef;
   readonly state: StoreApi<SheetState>;
+  /** `state` as it was when last painted. Totals and phrases follow this, so that nothing holds up the mark itself. */
+  readonly settled: StoreApi<SheetState>;
   private isEditing = false;
 
   constructor(
@@ -41,11 +43,26 @@ export class OpenSheet {
       score: scoreSheet(sheet.test, sheet.content),
       dialog: null,
     }));
+    this.settled = createStore(this.state.getState);
   }
 
   watch(): () => void {
+    let frame: number | null = null;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const settle = (): void => {
+      frame = null;
+      this.settled.setState(this.state.getState());
+    };
+    const stops = [
+      this.state.subscribe(() => (frame ??= requestAnimationFrame(() => (timer = setTimeout(settle))))),
+      judging.store.watchSheet(this.ref, () => this.isEditing || this.follow()),
+    ];
     this.follow();
-    return judging.store.watchSheet(this.ref, () => this.isEditing || this.follow());
+    return () => {
+      for (const stop of stops) stop();
+      if (frame !== null) cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }
 
   act(step: (desk: Desk) => Desk): void {

@@ -3,19 +3,20 @@ import { freshText, nameOf, notesInDoubt } from '@equestrian/core/sheets/pen';
 import { moveFreshText, noteOn } from '@equestrian/core/sheets/pencilling';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSheetState, useThisSheet } from '../../../hooks/sheet/useSheetState';
+import { useSettledState, useThisSheet } from '../../../hooks/sheet/useSheetState';
 import { Tap } from '../../primitives/Tap';
 import { Text } from '../../primitives/Text';
 import { radius, size, space } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 
-const shortName = (note: Note): string => (note === 'remarks' ? 'Remarks' : `${note}`);
+// A bare number here could be taken for a mark.
+const shortName = (note: Note): string => (note === 'remarks' ? 'remarks' : `no. ${note}`);
 
 /** Says where words will land. Just after a mark that is one of two places, and a tap picks the other. */
 export function CommentTarget(): ReactNode {
   const styles = useStyles();
   const open = useThisSheet();
-  const { test, noting, marked, next, hasFreshText } = useSheetState(({ desk: { test, pen, content } }) => {
+  const { test, noting, marked, next, hasFreshText } = useSettledState(({ desk: { test, pen, content } }) => {
     const [marked, next = pen.noting] = notesInDoubt(pen) ?? [];
     return { test, noting: pen.noting, marked, next, hasFreshText: freshText(content, pen).trim() !== '' };
   });
@@ -35,15 +36,21 @@ export function CommentTarget(): ReactNode {
               onPress={() => open.act((desk) => noteOn(desk, note))}
               style={[styles.choice, note === noting && styles.chosen]}
             >
-              <Text variant="strong" colour={note === noting ? 'info' : 'muted'} tabular>
+              <Text variant="label" colour={note === noting ? 'info' : 'muted'} tabular>
                 {shortName(note)}
               </Text>
             </Tap>
           ),
       )}
       {hasFreshText && other !== undefined && (
-        <Tap onPress={() => open.act((desk) => moveFreshText(desk, other))} style={styles.move}>
-          <Text variant="label" colour="info">{`Move to ${shortName(other)}`}</Text>
+        <Tap
+          aria-label={`Move these words to ${nameOf(test, other)}`}
+          onPress={() => open.act((desk) => moveFreshText(desk, other))}
+          style={styles.move}
+        >
+          <Text variant="label" colour="info">
+            {other === 'remarks' ? 'Move' : `Move to ${other}`}
+          </Text>
         </Tap>
       )}
     </View>

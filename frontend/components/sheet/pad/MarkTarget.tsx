@@ -2,7 +2,7 @@ import { rowOf } from '@equestrian/core/sheets/edits';
 import { nameOf } from '@equestrian/core/sheets/pen';
 import type { ReactNode } from 'react';
 import type { SheetState } from '../../../hooks/sheet/openSheet';
-import { useSheetState } from '../../../hooks/sheet/useSheetState';
+import { useSettledState } from '../../../hooks/sheet/useSheetState';
 import { Text } from '../../primitives/Text';
 import { space } from '../../theme/scales';
 
@@ -20,7 +20,7 @@ function prompt({ desk: { test, content, pen }, score }: SheetState): { words: s
 
 /** Says what the next tap on a mark will do, or what the last one did if that might surprise. */
 export function MarkTarget(): ReactNode {
-  const { words, warns } = useSheetState((state) =>
+  const { words, warns } = useSettledState((state) =>
     state.desk.notice ? { words: state.desk.notice, warns: true } : prompt(state),
   );
   return (

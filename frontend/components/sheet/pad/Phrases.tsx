@@ -1,8 +1,8 @@
 import { addPhrase } from '@equestrian/core/sheets/pencilling';
 import { phrasesFor } from '@equestrian/core/sheets/phrases';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useJudgeHabit, useSheetState, useThisSheet } from '../../../hooks/sheet/useSheetState';
+import { useJudgeHabit, useSettledState, useThisSheet } from '../../../hooks/sheet/useSheetState';
 import { tick } from '../../../platform/haptics';
 import { Tap } from '../../primitives/Tap';
 import { Text } from '../../primitives/Text';
@@ -12,9 +12,7 @@ import { themedStyles } from '../../theme/useTheme';
 export function Phrases({ inOneLine }: { inOneLine: boolean }): ReactNode {
   const styles = useStyles();
   const own = useJudgeHabit('phrases');
-  const noted = useSheetState(({ desk, sheet }) => sheet.test.movements.find(({ no }) => no === desk.pen.noting));
-  // The mark is painted first; its phrases follow a frame later.
-  const movement = useDeferredValue(noted);
+  const movement = useSettledState(({ desk, sheet }) => sheet.test.movements.find(({ no }) => no === desk.pen.noting));
   return (
     <ScrollView
       role="group"
