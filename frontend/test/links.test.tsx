@@ -1,13 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { App } from '../App';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory } from '../navigation/links';
 import { ROUTES } from '../navigation/routes/table';
 import { pathOfLink } from '../platform/links';
 import { api } from '../services/client';
 import { pendingLink, rememberLink } from '../services/pendingLink';
 import { storeSession } from '../services/sessionStorage';
-import { ACCOUNT, forgetMemory, json, noSignal, refusal, serve, USER } from './support/server';
+import { openApp } from './support/openApp';
+import { ACCOUNT, json, noSignal, refusal, serve, USER } from './support/server';
 
 const ENTRY = {
   id: 'e1',
@@ -22,12 +21,6 @@ const ENTRY = {
   result: null,
   event: { id: 'v1', name: 'Winter Dressage', venue: 'Bellbird', timezone: 'Australia/Adelaide' },
 };
-
-function openApp(url) {
-  forgetMemory();
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
-  return render(<App />);
-}
 
 async function signIn() {
   fireEvent.changeText(await screen.findByLabelText('Email'), USER.email);

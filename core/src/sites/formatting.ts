@@ -8,9 +8,11 @@ export interface Typing {
 export type Emphasis = 'bold' | 'italic';
 export type Block = 'heading' | 'bullets' | 'numbers';
 
+/** Three stars are both, so these work as bits. */
 const STARS: Record<Emphasis, number> = { italic: 1, bold: 2 };
 const BLOCK_MARKS: Record<Block, RegExp> = { heading: /^#{1,6} /, bullets: /^[-*+] /, numbers: /^\d+[.)] / };
 const ANY_BLOCK_MARK = /^(#{1,6}|[-*+]|\d+[.)]) /;
+const EMPHASISED = /(\*{1,3})[^*\s][^*\n]*\1/g;
 const WORD = /[\p{L}\p{N}'’]/u;
 
 /** Puts `middle` in place of the selection, and selects it. */
@@ -40,10 +42,18 @@ function partsOf(line: string): { lead: string; stars: number; words: string; ta
   return { lead: line.slice(0, at), stars: stars.length, words, tail: line.slice(at + inner.length) };
 }
 
+/** A selection inside words that already have this emphasis takes in all of them. */
+function wholeRun(typing: Typing, size: number): Typing {
+  const run = [...typing.text.matchAll(EMPHASISED)].find(
+    ({ index, 0: all, 1: stars = '' }) => stars.length & size && index < typing.start && typing.end < index + all.length,
+  );
+  return run ? { ...typing, start: run.index, end: run.index + run[0].length } : typing;
+}
+
 /** Switches bold or italic on or off for the selection, or for the word at the caret. */
 export function emphasise(typing: Typing, emphasis: Emphasis): Typing {
   const size = STARS[emphasis];
-  const target = widen(typing.start === typing.end ? widen(typing, WORD) : typing, /\*/);
+  const target = wholeRun(widen(typing.start === typing.end ? widen(typing, WORD) : typing, /\*/), size);
   const lines = selected(target).split('\n').map(partsOf);
   const worded = lines.filter(({ words }) => words);
   const mark = '*'.repeat(size);
@@ -52,7 +62,9 @@ export function emphasise(typing: Typing, emphasis: Emphasis): Typing {
   const isOn = worded.every(({ stars }) => stars & size);
   const changed = lines.map(({ lead, stars, words, tail }) => {
     const marks = '*'.repeat(isOn ? stars - size : stars | size);
-    return { before: lead + (words && marks), words, after: (words && marks) + tail };
+    // The same emphasis inside would cancel the new one.
+    const plain = words.replace(EMPHASISED, (all, inner: string) => (inner.length & size ? all.slice(size, -size) : all));
+    return { before: lead + (words && marks), words: plain, after: (words && marks) + tail };
   });
   const [only] = changed;
   if (only && changed.length === 1) return replace(target, only.words, only.before, only.after);
