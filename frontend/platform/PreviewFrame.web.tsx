@@ -10,6 +10,8 @@ export function PreviewFrame({ title, html }: PreviewFrameProps): ReactNode {
     const shown = frame.current?.contentDocument;
     if (!shown || loads === 0) return;
     const { documentElement } = new DOMParser().parseFromString(html, 'text/html');
+    // A page's own policy would outlive it here and block the next one's styles. The sandbox stops scripts.
+    documentElement.querySelector('meta[http-equiv]')?.remove();
     for (const link of documentElement.querySelectorAll('a')) link.removeAttribute('href');
     const top = shown.documentElement.scrollTop;
     shown.documentElement.replaceWith(documentElement);
