@@ -106,7 +106,11 @@ test('a members’ PDF shows in the app and saves unchanged', async ({ page, bas
   await expect(words(page, 'Page 1 of 2')).toBeVisible();
   const sheet = page.locator('canvas').first();
   await expect(sheet).toHaveText('First rule');
-  const hasInk = (canvas) => canvas.getContext('2d').getImageData(0, 0, canvas.width, 300).data.some((level) => level < 50);
+  const hasInk = (canvas) =>
+    canvas
+      .getContext('2d')
+      .getImageData(0, 0, canvas.width, 300)
+      .data.some((level) => level < 50);
   expect(await sheet.evaluate(hasInk)).toBe(true);
   await expectAccessible(page);
 
@@ -116,7 +120,11 @@ test('a members’ PDF shows in the app and saves unchanged', async ({ page, bas
 });
 
 for (const isOffline of [false, true]) {
-  test(`signing out ${isOffline ? 'offline' : 'online'} ends the site’s session, and the next user sees their own pages`, async ({ page, context, baseURL }) => {
+  test(`signing out ${isOffline ? 'offline' : 'online'} ends the site’s session, and the next user sees their own pages`, async ({
+    page,
+    context,
+    baseURL,
+  }) => {
     const { show, rider, gate, inApp } = await clubWithMember(baseURL);
     const address = `/club/${show.club.slug}${gate.path}`;
     await page.goto(address);

@@ -7,7 +7,10 @@ import { addPage, link, openTab, pdfOf, previewIn, publish, siteIn } from './sup
 import { chooseFile } from './support/files';
 import { provedAccount } from './support/mailbox';
 
-const photo = () => sharp({ create: { width: 1600, height: 900, channels: 3, background: '#7a9a5a' } }).jpeg().toBuffer();
+const photo = () =>
+  sharp({ create: { width: 1600, height: 900, channels: 3, background: '#7a9a5a' } })
+    .jpeg()
+    .toBuffer();
 
 async function choosePhoto(page, buttonName) {
   await chooseFile(page, buttonName, await photo(), 'arena.jpg', 'image/jpeg');
@@ -19,7 +22,11 @@ async function signedInPage(browser, account, path, options = {}) {
   return page;
 }
 
-test('an admin builds a site, and a member, a non-member and a stranger each see their share', async ({ page, browser, baseURL }) => {
+test('an admin builds a site, and a member, a non-member and a stranger each see their share', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
   test.slow();
   const { organiser, club } = await createClub(baseURL, { name: 'Kurrajong Pony Club' });
   await signIn(page, organiser, '/site');
@@ -92,7 +99,9 @@ test('an admin builds a site, and a member, a non-member and a stranger each see
 
   await test.step('a non-member', async () => {
     await phone.getByLabel('Search clubs').fill('Kurrajong');
-    await button(phone, /Kurrajong Pony Club/).last().click();
+    await button(phone, /Kurrajong Pony Club/)
+      .last()
+      .click();
     await expect(words(site, /Marlowe/).first()).toBeVisible();
     await expect(phone.getByTestId('site-header')).toHaveCSS('background-color', 'rgb(27, 47, 91)');
     await expect(words(site, 'New arena')).toBeVisible();
@@ -131,7 +140,11 @@ test('an admin builds a site, and a member, a non-member and a stranger each see
   });
 });
 
-test('two editors keep both texts until one is chosen, and an editor sees no members', async ({ page, browser, baseURL }) => {
+test('two editors keep both texts until one is chosen, and an editor sees no members', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
   const host = await createClub(baseURL);
   const post = await addPage(host, 'Fees');
   const editor = await provedAccount(baseURL, { name: 'Edie Editor' });
@@ -165,7 +178,10 @@ test('two editors keep both texts until one is chosen, and an editor sees no mem
   await expect.poll(savedBody).toBe('Juniors ride free.');
 });
 
-test('typed text outlasts a failed save, leaving and a reload, and an earlier version comes back', async ({ page, baseURL }) => {
+test('typed text outlasts a failed save, leaving and a reload, and an earlier version comes back', async ({
+  page,
+  baseURL,
+}) => {
   const host = await createClub(baseURL);
   const post = await addPage(host, 'Fees');
   const saved = () => host.organiser.get(`/site-posts/${post.id}`);
@@ -175,7 +191,9 @@ test('typed text outlasts a failed save, leaving and a reload, and an earlier ve
   await button(page, /^Fees/).click();
 
   await page.route('**/api/site-posts/*', (route) =>
-    route.request().method() === 'PUT' ? route.fulfill({ status: 500, json: { code: 'fault', message: 'A fault.' } }) : route.continue(),
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 500, json: { code: 'fault', message: 'A fault.' } })
+      : route.continue(),
   );
   await field(page, 'Text').fill('Typed in the paddock.');
   await expect(words(page, 'Your changes are here, but not saved to the site')).toBeVisible();

@@ -43,6 +43,8 @@ export async function readyToStartOffline(page) {
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
+    // axe cannot run in a frame that allows no script. The editor's preview is a club's page, checked as one.
+    .exclude('iframe[sandbox]')
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`))).toEqual([]);

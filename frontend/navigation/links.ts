@@ -61,6 +61,8 @@ export class Directory {
     if (!/^\/(?!\/)/.test(path)) return null;
     // A club's public address is the server's own page, so the app shows it under another.
     const inClub = placeInClub(path);
+    const fileId = inClub?.path.match(/^\/files\/([\w-]+)$/)?.[1];
+    if (fileId) return this.find(`/document?path=/api/site-files/${fileId}`);
     if (inClub) return this.find(`/clubs/${inClub.slug}?path=${encodeURIComponent(inClub.path)}`);
     try {
       const found = getStateFromPath(path, { screens: pathsOf(this.routes) })?.routes[0];

@@ -17,7 +17,16 @@ jest.mock('react-native-webview', () => {
   };
 });
 
-const CLUB = { id: 'c1', slug: 'wattle', name: 'Wattle Creek', type: 'club', tagline: '', brand: '#1b2f5b', logoUrl: null, standing: 'member' };
+const CLUB = {
+  id: 'c1',
+  slug: 'wattle',
+  name: 'Wattle Creek',
+  type: 'club',
+  tagline: '',
+  brand: '#1b2f5b',
+  logoUrl: null,
+  standing: 'member',
+};
 const SITE = `${SERVER_URL}/club/wattle`;
 const tokenUrl = (number) => `${SITE}/enter?token=${number}`;
 
@@ -106,7 +115,12 @@ describe('a club’s site in the web view', () => {
     await openSite();
     const loads = (url) => view().onShouldStartLoadWithRequest({ url });
     const lookAlike = `${SERVER_URL}.other.example/club/wattle`;
-    expect([`${SITE}/fees`, lookAlike, 'intent://scan', 'file:///etc/hosts'].map(loads)).toEqual([true, false, false, false]);
+    expect([`${SITE}/fees`, lookAlike, 'intent://scan', 'file:///etc/hosts'].map(loads)).toEqual([
+      true,
+      false,
+      false,
+      false,
+    ]);
     await raise('onOpenWindow', { targetUrl: 'https://sponsor.example/' });
     await post({ type: 'outside', url: 'mailto:secretary@example.org' });
     await post({ type: 'outside', url: 'https://unasked.example/' }, lookAlike);
@@ -119,7 +133,9 @@ describe('a club’s site in the web view', () => {
     await post({ type: 'screen', path: '/event/v1' });
     await post({ type: 'document', id, title: 'Club rules' });
     expect(await screen.findByText('Club rules')).toBeOnTheScreen();
-    expect(calls.map(({ route }) => route)).toEqual(expect.arrayContaining(['GET /events/v1', `GET /site-files/${id}`]));
+    expect(calls.map(({ route }) => route)).toEqual(
+      expect.arrayContaining(['GET /events/v1', `GET /site-files/${id}`]),
+    );
   });
 
   it('walks back through the site before it leaves', async () => {
@@ -133,4 +149,3 @@ describe('a club’s site in the web view', () => {
     expect(await screen.findByLabelText('Search clubs')).toBeOnTheScreen();
   });
 });
-

@@ -55,6 +55,13 @@ describe('the document viewer', () => {
     }
   });
 
+  it('opens a link to a PDF on a club’s site', async () => {
+    serve({ 'GET /site-files/f1': PDF });
+    await storeSession(ACCOUNT);
+    openApp('app://club/wattle/files/f1');
+    expect(disk.get((await pdfView()).source.uri)).toEqual(BYTES);
+  });
+
   it('leaves no file after sign-out, even one from before a crash', async () => {
     await openDocument('/api/site-files/f1');
     await pdfView();

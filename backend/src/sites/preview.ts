@@ -7,6 +7,7 @@ import { postFiles, themePictures } from '../services/clubSites/fileUse';
 import { timestamp, type Context } from '../services/context';
 import { renderDocument } from './document';
 import { homePage } from './pages/home';
+import { contactPage } from './pages/people';
 import { postPage } from './pages/post';
 import { setScene } from './scene';
 
@@ -15,7 +16,7 @@ export async function previewSite(
   context: Context,
   account: Account,
   orgId: string,
-  { theme, post }: PreviewRequest,
+  { theme, post, page }: PreviewRequest,
 ): Promise<Preview> {
   await requireEditor(context.db, account, orgId);
   const saved = await findOwner(context, { id: orgId });
@@ -24,9 +25,9 @@ export async function previewSite(
     ...themePictures(club.theme),
     ...(post ? postFiles(post.draft) : []),
   ]);
-  const path = post ? `/${post.kind}` : '/';
+  const path = post ? `/${post.kind}` : page === 'contact' ? '/contact' : '/';
   const scene = await setScene(context, { club, visitor: null, path, previewing });
-  if (!post) return renderDocument(scene, await homePage(context, scene));
+  if (!post) return renderDocument(scene, page === 'contact' ? contactPage(scene) : await homePage(context, scene));
   const { kind, draft } = post;
   const content = { ...draft, title: draft.title || 'Untitled' };
   const unsaved = { kind, path, content, membersOnly: draft.membersOnly, publishedAt: timestamp(context) };

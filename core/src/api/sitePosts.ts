@@ -52,8 +52,12 @@ export type Restore = z.infer<typeof Restore>;
 /** Pages that are left out keep their order, after these. */
 export const MenuOrder = z.object({ ids: z.array(Id).max(200) });
 
-/** Shows `post`, or else the home page, in `theme`, or else the saved one. */
-export const PreviewRequest = z.object({ theme: SiteTheme.optional(), post: NewPost.optional() });
+/** Shows `post`, or else `page` (home unless told), in `theme`, or else the saved one. */
+export const PreviewRequest = z.object({
+  theme: SiteTheme.optional(),
+  post: NewPost.optional(),
+  page: z.enum(['home', 'contact']).optional(),
+});
 export type PreviewRequest = z.infer<typeof PreviewRequest>;
 
 /** A whole document with no script. Its pictures and fonts are paths on the server. */

@@ -34,13 +34,16 @@ describe('a draft', () => {
     expect([server.record.fields.title, ann.keeper.state.mine.title, ann.kept]).toEqual(['Our', 'Our ', null]);
   });
 
-  it.each(['none', 'refused'])('stays on the device when the save fails (%s), and goes after a restart', async (signal) => {
-    const { server, editor, ann } = setUp();
-    ann.signal = signal;
-    expect(await write(ann, { body: 'New' })).toBe(false);
-    expect(await editor('Ann', ann.kept).keeper.save()).toBe(true);
-    expect(server.record.fields.body).toBe('New');
-  });
+  it.each(['none', 'refused'])(
+    'stays on the device when the save fails (%s), and goes after a restart',
+    async (signal) => {
+      const { server, editor, ann } = setUp();
+      ann.signal = signal;
+      expect(await write(ann, { body: 'New' })).toBe(false);
+      expect(await editor('Ann', ann.kept).keeper.save()).toBe(true);
+      expect(server.record.fields.body).toBe('New');
+    },
+  );
 
   it('does not clash with its own save whose reply was lost', async () => {
     const { server, ann } = setUp();

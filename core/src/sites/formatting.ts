@@ -45,7 +45,8 @@ function partsOf(line: string): { lead: string; stars: number; words: string; ta
 /** A selection inside words that already have this emphasis takes in all of them. */
 function wholeRun(typing: Typing, size: number): Typing {
   const run = [...typing.text.matchAll(EMPHASISED)].find(
-    ({ index, 0: all, 1: stars = '' }) => stars.length & size && index < typing.start && typing.end < index + all.length,
+    ({ index, 0: all, 1: stars = '' }) =>
+      stars.length & size && index < typing.start && typing.end < index + all.length,
   );
   return run ? { ...typing, start: run.index, end: run.index + run[0].length } : typing;
 }
@@ -63,7 +64,9 @@ export function emphasise(typing: Typing, emphasis: Emphasis): Typing {
   const changed = lines.map(({ lead, stars, words, tail }) => {
     const marks = '*'.repeat(isOn ? stars - size : stars | size);
     // The same emphasis inside would cancel the new one.
-    const plain = words.replace(EMPHASISED, (all, inner: string) => (inner.length & size ? all.slice(size, -size) : all));
+    const plain = words.replace(EMPHASISED, (all, inner: string) =>
+      inner.length & size ? all.slice(size, -size) : all,
+    );
     return { before: lead + (words && marks), words: plain, after: (words && marks) + tail };
   });
   const [only] = changed;

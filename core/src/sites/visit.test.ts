@@ -50,10 +50,12 @@ describe('a visit to a club’s site', () => {
 });
 
 describe('a site’s links', () => {
-  it.each(['https://club.example.evil.test/x', 'https://club.example@evil.test/', 'https://club.example:8443/', 'http://club.example/'])(
-    '%s is not our server',
-    (url) => expect(pathOnServer(url, 'https://club.example')).toBeNull(),
-  );
+  it.each([
+    'https://club.example.evil.test/x',
+    'https://club.example@evil.test/',
+    'https://club.example:8443/',
+    'http://club.example/',
+  ])('%s is not our server', (url) => expect(pathOnServer(url, 'https://club.example')).toBeNull());
 
   it.each([
     ['/club/wattle', '/'],

@@ -1,13 +1,11 @@
 import type { Club } from '@equestrian/core/api/sites';
 import { headerColours, sitePalette } from '@equestrian/core/sites/colours';
+import { initialsOf } from '@equestrian/core/text/initials';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SERVER_URL } from '../../platform/serverAddress';
 import { Text } from '../primitives/Text';
-
-const initialsOf = (name: string): string =>
-  (name.match(/(?<!\S)[\p{L}\p{N}]/gu) ?? []).slice(0, 2).join('').toUpperCase();
 
 /** The club's logo, or its initials in its colour. */
 export function ClubMark({ club: { name, brand, logoUrl }, size = 56 }: { club: Club; size?: number }): ReactNode {
@@ -19,7 +17,7 @@ export function ClubMark({ club: { name, brand, logoUrl }, size = 56 }: { club: 
       {logoUrl ? (
         <Image alt="" source={SERVER_URL + logoUrl} contentFit="contain" style={{ width: '88%', height: '88%' }} />
       ) : (
-        <Text variant="heading" maxFontSizeMultiplier={1} style={{ color: text }}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={{ color: text }}>
           {initialsOf(name)}
         </Text>
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { radius, size, space } from '../theme/scales';
 import { themedStyles } from '../theme/useTheme';
@@ -18,8 +18,14 @@ interface SegmentsProps<Value> {
 /** Tabs within a page. They scroll sideways when they do not fit. */
 export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
+  const track = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const start = starts[String(value)] ?? 0;
+  // A link can open a tab that is out of sight.
+  useEffect(() => track.current?.scrollTo({ x: Math.max(0, start - 2 * size.target), animated: false }), [start]);
   return (
     <ScrollView
+      ref={track}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.track}
@@ -34,6 +40,9 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
               key={String(option.value)}
               role="tab"
               aria-selected={isChosen}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setStarts((known) => ({ ...known, [String(option.value)]: layout.x }))
+              }
               onPress={() => onChange(option.value)}
               style={[styles.segment, isChosen && styles.chosen]}
             >

@@ -10,7 +10,7 @@ import { PictureField } from './PictureField';
 
 const LAYOUTS: Option<SiteLayout>[] = [
   { value: 'classic', label: 'Classic', description: 'Calm and traditional, with your crest at the top.' },
-  { value: 'bold', label: 'Bold', description: 'A big banner, big type and lots of your colour.' },
+  { value: 'bold', label: 'Bold', description: 'Big type, a side menu and lots of your colour.' },
 ];
 
 export function DesignForm({ draft, isAdmin }: { draft: ThemeEditing; isAdmin: boolean }): ReactNode {

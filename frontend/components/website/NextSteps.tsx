@@ -20,7 +20,7 @@ export function NextSteps({ orgId, theme, onOpen }: NextStepsProps): ReactNode {
   const news = usePosts(orgId, 'news').data;
   if (!pages || !news) return null;
   const steps: { todo: string; isDone: boolean; part?: Part }[] = [
-    { todo: 'Choose your colours, then add a logo or banner', isDone: !!(theme.logoId ?? theme.bannerId) },
+    { todo: 'Add a logo or a banner', isDone: !!(theme.logoId ?? theme.bannerId) },
     { todo: 'Write a welcome', isDone: !!theme.welcome.trim() },
     { todo: 'Add a contact', isDone: theme.contacts.length > 0, part: 'contacts' },
     { todo: 'Publish a page about the club', isDone: pages.some(({ path }) => path), part: 'pages' },

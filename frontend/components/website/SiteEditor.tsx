@@ -54,7 +54,7 @@ export function SiteEditor({ site: { id, name, slug, isAdmin }, wantedPart, swit
       <Segments label="Parts of the site" options={parts} value={part} onChange={open} />
       {isTheme && !draft && <Loaded read={read}>{() => null}</Loaded>}
       {isTheme && draft && (
-        <ThemeEditor key={part} draft={draft} panes={panes}>
+        <ThemeEditor key={part} page={part === 'contacts' ? 'contact' : 'home'} draft={draft} panes={panes}>
           {part === 'design' && <NextSteps orgId={id} theme={draft.mine} onOpen={open} />}
           {part === 'design' ? <DesignForm draft={draft} isAdmin={isAdmin} /> : <ContactsForm draft={draft} />}
         </ThemeEditor>

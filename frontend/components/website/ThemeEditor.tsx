@@ -1,3 +1,4 @@
+import type { PreviewRequest } from '@equestrian/core/api/sitePosts';
 import type { SiteTheme } from '@equestrian/core/api/sites';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../hooks/useWrite';
@@ -38,12 +39,17 @@ interface ThemeProps {
   panes: Panes;
 }
 
-export function ThemeEditor({ draft, panes, children }: ThemeProps & { children: ReactNode }): ReactNode {
+export function ThemeEditor({
+  draft,
+  panes,
+  page,
+  children,
+}: ThemeProps & Pick<PreviewRequest, 'page'> & { children: ReactNode }): ReactNode {
   const orgId = draft.saved.id;
   return (
     <>
       {draft.theirs && <ClashNotice orgId={orgId} draft={draft} theirs={draft.theirs.theme} labels={LABELS} />}
-      <Workbench shown={panes.shown} preview={<LivePreview orgId={orgId} of={{ theme: draft.mine }} />}>
+      <Workbench shown={panes.shown} preview={<LivePreview orgId={orgId} of={{ theme: draft.mine, page }} />}>
         {children}
       </Workbench>
     </>
@@ -61,7 +67,7 @@ export function ThemeBar({ draft: { keeper, isUnsaved, isOnDevice, theirs, error
     },
     { success: 'Published. Your site is up to date.' },
   );
-  const waiting = isOnDevice ? 'Draft kept on this device' : 'Not saved: this device is full';
+  const waiting = isOnDevice ? 'Design changes not published' : 'Not saved: this device is full';
   return (
     <Row grow gap="sm">
       <Text variant="small" colour="muted" aria-live="polite" style={{ flex: 1 }}>

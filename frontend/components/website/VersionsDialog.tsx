@@ -46,7 +46,10 @@ export function VersionsDialog({ draft, onClose }: { draft: PostEditing; onClose
       }
     >
       <Text variant="small" numberOfLines={3}>
-        {body.replace(/\s+/g, ' ').slice(0, 300)}
+        {body
+          .replace(/[\s#*]+/g, ' ')
+          .trim()
+          .slice(0, 300)}
       </Text>
     </ListRow>
   );

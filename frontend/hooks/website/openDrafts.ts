@@ -72,7 +72,8 @@ export async function openDraft<Saved extends Revision, Fields extends object>(
   if (session?.kind !== 'account') return null;
   const key = `${session.user.id}/${kind.name}/${id}`;
   const shelf = draftShelf(session.user.id, kind.name);
-  const stored = await shelf.read<Kept<Saved, Fields>>(id).catch(() => null);
+  // With no wait once it is open, or a screen would miss what is typed meanwhile.
+  const stored = open.has(key) ? null : await shelf.read<Kept<Saved, Fields>>(id).catch(() => null);
   if (open.has(key)) return open.get(key) as OpenDraft<Saved, Fields>;
 
   const kept = stored ?? (record && { saved: record, mine: kind.fieldsOf(record), sent: null, theirs: null });

@@ -1,19 +1,9 @@
+import { initialsOf } from '@equestrian/core/text/initials';
 import type { ComponentChildren, VNode } from 'preact';
 import { DRAWN_BANNERS } from '../art/banners';
 import { useScene } from '../scene';
 import { Footer, Sponsors } from './Footer';
 import { PostButton } from './small';
-
-const LITTLE_WORDS = /^(the|and|of|inc)$/i;
-
-function initialsOf(name: string): string {
-  const words = name.match(/\p{L}[\p{L}'’]*/gu)?.filter((word) => !LITTLE_WORDS.test(word)) ?? [];
-  return words
-    .slice(0, 4)
-    .map(([first]) => first)
-    .join('')
-    .toUpperCase();
-}
 
 function Account(): VNode {
   const { visitor, links } = useScene();
