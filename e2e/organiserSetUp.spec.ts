@@ -194,3 +194,18 @@ test('judges are assigned by arena or class, invited, and given a code that work
   await organiser.agree('Remove judge');
   await expect(words(page, '1 class with no judge')).toBeVisible();
 });
+
+test('a class typed while the signal drops is kept, and saved once it returns', async ({ page, context, baseURL }) => {
+  const show = await createShow(baseURL);
+  await show.addClass({ name: 'Novice' });
+  await manage(page, show, '/classes');
+  await button(page, 'Edit Novice').click();
+  await field(page, 'Arena').fill('Indoor');
+  await context.setOffline(true);
+  await expect(button(page, 'Save class')).toBeDisabled();
+  await expect(words(page, 'You can save this when you are back online.')).toBeVisible();
+
+  await context.setOffline(false);
+  await organiserOn(page).save('Save class');
+  await expect(words(page, /^Indoor · /)).toBeVisible();
+});
