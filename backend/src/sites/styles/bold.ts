@@ -15,8 +15,8 @@ header { display: flex; flex-direction: column; background: var(--deep); color: 
 .hero, .page-head { background: var(--brand); color: var(--onBrand) }
 .hero { display: grid }
 .hero-words { align-self: center; min-width: 0; padding: clamp(32px, 5vw, 64px) clamp(20px, 4vw, 48px) }
-.hero h1 { font-size: clamp(3rem, 6vw, 5.6rem) }
-.hero p { max-width: 30em; margin-top: 16px; font-size: 1.15rem; font-weight: 600; line-height: 1.4 }
+.hero h1 { font-size: clamp(3rem, 5.6vw, 5.6rem) }
+.hero p { max-width: 30em; margin-top: 16px; font-size: 1.15rem; font-weight: 600; line-height: 1.4; text-wrap: balance }
 .banner { position: relative; min-height: 230px }
 .banner > * { position: absolute }
 .page-head { padding-block: clamp(32px, 5vw, 60px); border-bottom: 8px solid var(--accent) }
@@ -35,7 +35,7 @@ header { display: flex; flex-direction: column; background: var(--deep); color: 
 .date { width: 72px; height: 76px; background: var(--deep); color: var(--accentOnDeep) }
 .date b { color: var(--onDeep); font-size: 2.5rem; line-height: 1 }
 .own .rows > li { border-left: 8px solid var(--brand) }
-.stories { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 250px), 1fr)); gap: 16px }
+.stories { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 220px), 1fr)); gap: 16px }
 .stories li { background: var(--card); box-shadow: 0 0 0 1px var(--rule) }
 .story { padding: 16px 18px 22px }
 .thumb { aspect-ratio: 3 / 2; overflow: hidden }
@@ -47,8 +47,8 @@ header { display: flex; flex-direction: column; background: var(--deep); color: 
 @media (max-width: 560px) { .thumb:empty { height: 14px; aspect-ratio: auto } }
 
 @media (min-width: 700px) {
-  .hero { grid-template-columns: 1fr 1fr; min-height: 380px }
-  .hero-words { padding-right: 8px }
+  .hero { grid-template-columns: 1fr 1fr; min-height: clamp(250px, 27vw, 440px) }
+  .hero-words { padding-block: 32px; padding-right: 8px }
   .banner img { clip-path: polygon(0 0, 100% 0, 100% 100%, 0 100%, 14% 50%) }
 }
 @media (min-width: 900px) {
