@@ -94,7 +94,6 @@ export class OpenSheet {
     if (problem) return problem;
     if (!amending && kind !== 'practice')
       rememberHabits(this.judgeName, { phrases: learnPhrases(habitsOf(this.judgeName).phrases, content) });
-    this.show(null);
     return null;
   }
 
@@ -109,6 +108,12 @@ export class OpenSheet {
     const isUnchanged = next.content === before.desk.content && test === before.sheet.test;
     const ride = isSame(view.ride, before.sheet.ride) ? before.sheet.ride : view.ride;
     const score = isUnchanged ? before.score : scoreSheet(test, next.content);
-    this.state.setState({ sheet: { ...view, test, ride }, desk: next, score });
+    const isDialogMoot = view.locked !== before.sheet.locked || (before.dialog === 'versions' && !view.hasSetAside);
+    this.state.setState({
+      sheet: { ...view, test, ride },
+      desk: next,
+      score,
+      dialog: isDialogMoot ? null : before.dialog,
+    });
   }
 }
