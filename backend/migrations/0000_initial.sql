@@ -64,6 +64,7 @@ CREATE TABLE "classes" (
 	"event_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"test_id" uuid,
+	"rescored_from" uuid[] DEFAULT '{}' NOT NULL,
 	"arena" text NOT NULL,
 	"fee_cents" integer NOT NULL,
 	"capacity" integer NOT NULL,
@@ -185,6 +186,14 @@ CREATE TABLE "tablet_codes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tablet_contacts" (
+	"event_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"judge_id" uuid,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tablet_contacts_event_id_session_id_pk" PRIMARY KEY("event_id","session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "counted_sheets" (
 	"sheet_id" text PRIMARY KEY NOT NULL,
 	"entry_id" uuid NOT NULL,
@@ -223,9 +232,13 @@ CREATE TABLE "sheet_versions" (
 	"test_id" uuid,
 	"content" jsonb NOT NULL,
 	"content_hash" text NOT NULL,
+	"marks_hash" text NOT NULL,
+	"source" text NOT NULL,
+	"origin_id" uuid,
 	"judge_id" uuid,
 	"signature_id" uuid,
 	"device_id" uuid,
+	"revision" integer,
 	"added_by" uuid,
 	"reason" text,
 	"flag_reason" text,
@@ -362,6 +375,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_judge_id_judges_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."judges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tablet_codes" ADD CONSTRAINT "tablet_codes_judge_id_judges_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."judges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tablet_contacts" ADD CONSTRAINT "tablet_contacts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tablet_contacts" ADD CONSTRAINT "tablet_contacts_judge_id_judges_id_fk" FOREIGN KEY ("judge_id") REFERENCES "public"."judges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counted_sheets" ADD CONSTRAINT "counted_sheets_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counted_sheets" ADD CONSTRAINT "counted_sheets_version_id_sheet_versions_id_fk" FOREIGN KEY ("version_id") REFERENCES "public"."sheet_versions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drafts" ADD CONSTRAINT "drafts_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -417,6 +432,7 @@ CREATE INDEX "drafts_class_id_index" ON "drafts" USING btree ("class_id");--> st
 CREATE INDEX "flags_open" ON "flags" USING btree ("event_id") WHERE "flags"."decision" is null;--> statement-breakpoint
 CREATE INDEX "sheet_versions_sheet_id_index" ON "sheet_versions" USING btree ("sheet_id");--> statement-breakpoint
 CREATE INDEX "sheet_versions_class_id_index" ON "sheet_versions" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "sheet_versions_origin_id_index" ON "sheet_versions" USING btree ("origin_id");--> statement-breakpoint
 CREATE INDEX "site_post_addresses_post_id_index" ON "site_post_addresses" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "site_post_versions_post_id_index" ON "site_post_versions" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "site_posts_org_id_kind_created_at_index" ON "site_posts" USING btree ("org_id","kind","created_at");--> statement-breakpoint

@@ -42,14 +42,19 @@ export const SheetContent = z.object({
 export type SheetContent = z.infer<typeof SheetContent>;
 
 /** The ride as the tablet downloaded it, so that the server can tell when it has since changed. */
-export const RideAsDownloaded = z.object({ classId: Id, testId: Id, riderId: Id, horseId: Id });
+export const RideAsDownloaded = z.object({ classId: Id, testId: Id.nullable(), riderId: Id, horseId: Id });
 export type RideAsDownloaded = z.infer<typeof RideAsDownloaded>;
 
 export const SpareRide = z.object({ classId: Id, testId: Id, position: JudgePosition, bridleNo: BridleNo });
 export type SpareRide = z.infer<typeof SpareRide>;
 
-export const SheetUpload = SheetContent.omit({ typedPercent: true }).extend({
+export const SheetUpload = SheetContent.extend({
   id: SheetId,
+  /**
+   * From an organiser's account or whole-event tablet only. `relayed`: a judge's submitted marks without their words.
+   * `typed`: a paper sheet, or a `typedPercent`, which no other upload can carry. Absent on a judge's own sheet.
+   */
+  source: z.enum(['relayed', 'typed']).optional(),
   revision: z.int32().min(0),
   status: z.enum(['draft', 'submitted']),
   /** For the tablet's own use: device clocks decide nothing, so a wrong one must not get a sheet refused. */
@@ -115,6 +120,8 @@ export const DownloadedSheet = z.object({
   status: z.enum(['blank', 'draft', 'submitted']),
   /** The counted version if submitted, else the latest draft from any device. */
   content: SheetContent.optional(),
+  /** The test that the counted version is scored on, which is not always its class's. */
+  scoredOn: Id.nullish(),
 });
 export type DownloadedSheet = z.infer<typeof DownloadedSheet>;
 
@@ -139,6 +146,8 @@ export const EventDownload = ServerIdentity.extend({
   tests: z.array(DressageTest),
   /** In running order. */
   sheets: z.array(DownloadedSheet),
+  /** With the whole event: the rest of what is collated, which no tablet marks for want of a test or a judge. */
+  deskOnly: z.object({ classes: z.array(DownloadedClass), sheets: z.array(DownloadedSheet) }).optional(),
 });
 export type EventDownload = z.infer<typeof EventDownload>;
 

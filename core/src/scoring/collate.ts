@@ -20,8 +20,8 @@ export interface Collation<Ride> {
 }
 
 /** A position with a sheet stays on the panel after its judge is unassigned, so that no mark drops out unseen. */
-function panelOf(assigned: readonly Position[], rides: readonly RideToCollate[]): Position[] {
-  const used = new Set([...assigned, ...rides.flatMap((ride) => ride.sheets.map((sheet) => sheet.position))]);
+export function panelOf(assigned: readonly Position[], sheets: readonly { position: Position }[]): Position[] {
+  const used = new Set([...assigned, ...sheets.map((sheet) => sheet.position)]);
   return used.size > 0 ? POSITIONS.filter((position) => used.has(position)) : ['C'];
 }
 
@@ -36,7 +36,10 @@ export function collateClass<Ride extends RideToCollate>(
   rules: CollationRules,
   rides: readonly Ride[],
 ): Collation<Ride> {
-  const positions = panelOf(rules.positions, rides);
+  const positions = panelOf(
+    rules.positions,
+    rides.flatMap(({ sheets }) => sheets),
+  );
   const scored = rides.map((ride) => ({ ...ride, ...scorePanel(positions, ride.sheets, rules.panelRounding) }));
   const listed = placeRides(scored, rules.tieBreak).sort(
     (a, b) =>

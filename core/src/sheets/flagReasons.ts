@@ -7,6 +7,7 @@ export const FLAG_REASONS = {
   'ride-changed': "The ride's horse, rider or class changed after the sheet was downloaded.",
   withdrawn: 'This ride was withdrawn or scratched.',
   'judge-replaced': 'Another judge is assigned to this position.',
+  voided: "The organiser voided or moved this ride's earlier sheet.",
   'event-completed': 'This sheet arrived after the event was marked completed.',
 } as const;
 export type FlagReason = keyof typeof FLAG_REASONS;

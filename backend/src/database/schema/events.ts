@@ -39,6 +39,8 @@ export const classes = pgTable(
       .references(() => events.id),
     name: text().notNull(),
     testId: uuid().references(() => tests.id),
+    /** Editions that the class was rescored from. Marks given on one are scored on `testId`. */
+    rescoredFrom: uuid().array().notNull().default([]),
     arena: text().notNull(),
     feeCents: integer().notNull(),
     capacity: integer().notNull(),

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { id, insertedAt, instant } from '../columns';
 import { users } from './accounts';
 import { events } from './events';
@@ -31,3 +31,18 @@ export const tabletCodes = pgTable('tablet_codes', {
     .references(() => judges.id),
   expiresAt: instant().notNull(),
 });
+
+/** When each signed-in device last downloaded or sent an event's sheets, and as which judge. */
+export const tabletContacts = pgTable(
+  'tablet_contacts',
+  {
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    // No foreign key: a sync must not fail because its session ended while it ran.
+    sessionId: uuid().notNull(),
+    judgeId: uuid().references(() => judges.id),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.sessionId] })],
+);

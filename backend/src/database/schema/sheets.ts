@@ -1,6 +1,7 @@
 import type { SheetContent } from '@equestrian/core/api/sheets';
 import type { Position } from '@equestrian/core/scoring/vocabulary';
 import type { FlagReason } from '@equestrian/core/sheets/flagReasons';
+import type { VersionSource } from '@equestrian/core/sheets/sources';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { id, insertedAt, instant } from '../columns';
@@ -59,9 +60,17 @@ export const sheetVersions = pgTable(
     testId: uuid().references(() => tests.id),
     content: jsonb().$type<SheetContent>().notNull(),
     contentHash: text().notNull(),
+    marksHash: text().notNull(),
+    source: text().$type<VersionSource>().notNull(),
+    /**
+     * The arrival that this version descends from. On a judge's own sheet it is the relayed or typed version with the
+     * same marks, which keeps its place and takes its words from this one.
+     */
+    originId: uuid(),
     judgeId: uuid().references(() => judges.id),
     signatureId: uuid(),
     deviceId: uuid(),
+    revision: integer(),
     /** The organiser who added it, when it did not come from a tablet. */
     addedBy: uuid().references(() => users.id),
     reason: text(),
@@ -69,7 +78,7 @@ export const sheetVersions = pgTable(
     flagReason: text().$type<FlagReason>(),
     receivedAt: insertedAt(),
   },
-  (table) => [index().on(table.sheetId), index().on(table.classId)],
+  (table) => [index().on(table.sheetId), index().on(table.classId), index().on(table.originId)],
 );
 
 /** The one version of each sheet that results are made from. */

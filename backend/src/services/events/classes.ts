@@ -67,6 +67,7 @@ export function changeClass(
       if ((await work.db.$count(sheetVersions, eq(sheetVersions.classId, classId))) > 0) {
         throw conflict('already-judged', "Sheets are already in for this class, so its test can't be swapped here.");
       }
+      changed.rescoredFrom = [];
       if (changed.testId) await freezeTest(work, event.orgId, changed.testId);
     }
     await work.db.update(classes).set(changed).where(eq(classes.id, classId)).catch(explainNameClash);

@@ -1,5 +1,6 @@
 import type { DownloadedSheet, EventDownload } from '@equestrian/core/api/sheets';
-import { POSITIONS } from '@equestrian/core/scoring/vocabulary';
+import { panelOf } from '@equestrian/core/scoring/collate';
+import type { Position } from '@equestrian/core/scoring/vocabulary';
 import { sheetIdOf } from '@equestrian/core/sheets/identity';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { isAnyOf } from '../../database/queries';
@@ -15,13 +16,17 @@ import { ridesWhere } from '../entries/rides';
 import { judgesWhere } from '../judges/judges';
 import { serverIdentity } from '../server';
 import { testsById } from '../tests/tests';
-import { countedVersions } from './versions';
+import { countedVersions, withJudgesWords, type VersionRow } from './versions';
 
-type Progress = Pick<DownloadedSheet, 'status' | 'content'>;
+type Progress = Pick<DownloadedSheet, 'status' | 'content' | 'scoredOn'>;
 
 /** A draft on a test that its class no longer uses would put marks beside the wrong movements, so it is left out. */
-async function progressOf(context: Context, sheetIds: string[]): Promise<Map<string, Progress>> {
-  const counted = await countedVersions(context, isAnyOf(countedSheets.sheetId, sheetIds));
+async function progressOf(
+  context: Context,
+  sheetIds: string[],
+  versions: VersionRow[],
+): Promise<Map<string, Progress>> {
+  const counted = await withJudgesWords(context, versions);
   const submitted = new Set(counted.map(({ sheetId }) => sheetId));
   const oldestFirst = await context.db
     .select({ sheetId: drafts.sheetId, content: drafts.content })
@@ -36,7 +41,9 @@ async function progressOf(context: Context, sheetIds: string[]): Promise<Map<str
     .orderBy(drafts.receivedAt);
   return new Map<string, Progress>([
     ...oldestFirst.map(({ sheetId, content }) => [sheetId, { status: 'draft', content }] as const),
-    ...counted.map(({ sheetId, content }) => [sheetId, { status: 'submitted', content }] as const),
+    ...counted.map(
+      ({ sheetId, content, testId }) => [sheetId, { status: 'submitted', content, scoredOn: testId }] as const,
+    ),
   ]);
 }
 
@@ -55,52 +62,71 @@ export async function downloadEvent(
     throw forbidden("Only this event's judges and organisers can download its sheets.");
 
   const panel = await judgesWhere(context, judgeId ? eq(judges.id, judgeId) : eq(judges.eventId, eventId));
-  const seats = panel
-    .flatMap(({ assignments }) => assignments)
-    .sort((a, b) => POSITIONS.indexOf(a.position) - POSITIONS.indexOf(b.position));
-  const judged = and(
-    isAnyOf(
-      classes.id,
-      seats.map(({ classId }) => classId),
-    ),
-    isNotNull(classes.testId),
-  );
-  const judgedClasses = await db.select().from(classes).where(judged).orderBy(classes.startTime, classes.id);
+  const seats = panel.flatMap(({ assignments }) => assignments);
+  const inScope = judgeId
+    ? and(
+        isAnyOf(
+          classes.id,
+          seats.map(({ classId }) => classId),
+        ),
+        isNotNull(classes.testId),
+      )
+    : eq(classes.eventId, eventId);
+  const listed = await db.select().from(classes).where(inScope).orderBy(classes.startTime, classes.id);
   const rides = await ridesWhere(
     context,
-    and(judged, inArray(entries.status, ['confirmed', 'scratched', 'withdrawn'])),
+    and(inScope, inArray(entries.status, ['confirmed', 'scratched', 'withdrawn'])),
+  );
+  const counted = await countedVersions(
+    context,
+    isAnyOf(
+      countedSheets.entryId,
+      rides.map(({ id }) => id),
+    ),
   );
 
-  const sheets = rides.flatMap((ride) =>
-    seats
-      .filter(({ classId }) => classId === ride.classId)
-      .map(({ position }) => ({
-        ...ride,
-        id: sheetIdOf(ride.id, position),
-        entryId: ride.id,
-        position,
-        scratched: ride.status !== 'confirmed',
-      })),
+  const seatedAt = (id: string): Position[] =>
+    seats.filter(({ classId }) => classId === id).map(({ position }) => position);
+  const competing = new Set(rides.filter(({ status }) => status === 'confirmed').map(({ id }) => id));
+  const scoredIn = (id: string): VersionRow[] =>
+    judgeId ? [] : counted.filter(({ classId, entryId }) => classId === id && competing.has(entryId ?? ''));
+  const positions = new Map(listed.map(({ id }) => [id, panelOf(seatedAt(id), scoredIn(id))]));
+  const blanks = rides.flatMap((ride) =>
+    (positions.get(ride.classId) ?? []).map((position) => ({
+      ...ride,
+      id: sheetIdOf(ride.id, position),
+      entryId: ride.id,
+      position,
+      scratched: ride.status !== 'confirmed',
+    })),
   );
   const progress = await progressOf(
     context,
-    sheets.map(({ id }) => id),
+    blanks.map(({ id }) => id),
+    counted,
   );
+  const sheets = blanks.map((sheet): DownloadedSheet => ({ ...sheet, status: 'blank', ...progress.get(sheet.id) }));
+
+  const judged = listed.filter(({ id, testId }) => testId && seatedAt(id).length > 0);
+  const markable = new Map(judged.map(({ id }) => [id, seatedAt(id)]));
+  const isMarkable = ({ classId, position }: DownloadedSheet): boolean => !!markable.get(classId)?.includes(position);
+  const deskOnly = {
+    classes: listed.filter(({ id }) => !markable.has(id)),
+    sheets: sheets.filter((sheet) => !isMarkable(sheet)),
+  };
+  const tests = await testsById(context, [
+    ...listed.map(({ testId }) => testId),
+    ...sheets.map(({ scoredOn }) => scoredOn),
+  ]);
 
   return {
     ...(await serverIdentity(context)),
     event,
     judgeId,
     judges: panel,
-    classes: judgedClasses,
-    tests: [
-      ...(
-        await testsById(
-          context,
-          judgedClasses.map(({ testId }) => testId),
-        )
-      ).values(),
-    ],
-    sheets: sheets.map((sheet) => ({ ...sheet, status: 'blank', ...progress.get(sheet.id) })),
+    classes: judged,
+    tests: [...tests.values()],
+    sheets: sheets.filter(isMarkable),
+    deskOnly: judgeId ? undefined : deskOnly,
   };
 }

@@ -13,7 +13,7 @@ import { ridesWhere } from '../entries/rides';
 import { namesById } from '../names';
 import { page } from '../paging';
 import { testsById } from '../tests/tests';
-import { countedVersions, type VersionRow } from './versions';
+import { countedVersions, withJudgesWords, type VersionRow } from './versions';
 
 async function versionDescriber(
   context: Context,
@@ -28,8 +28,10 @@ async function versionDescriber(
     judges,
     versions.map(({ judgeId }) => judgeId),
   );
+  const worded = new Map((await withJudgesWords(context, versions)).map((version) => [version.id, version]));
   return (version) => ({
     ...version,
+    ...worded.get(version.id),
     test: tests.get(version.testId ?? '') ?? null,
     judgeName: judgeNames.get(version.judgeId) ?? null,
   });

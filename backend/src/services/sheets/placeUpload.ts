@@ -1,6 +1,6 @@
 import type { SheetContent, SheetUpload } from '@equestrian/core/api/sheets';
 import type { Position } from '@equestrian/core/scoring/vocabulary';
-import { whyNotSubmittable } from '@equestrian/core/sheets/content';
+import { whyNotSubmittable, withoutWords } from '@equestrian/core/sheets/content';
 import { isSpareSheetId, rideOfSheet } from '@equestrian/core/sheets/identity';
 import type { entries } from '../../database/schema/entries';
 import type { ClassInEvent } from '../../policies/organisers';
@@ -12,7 +12,8 @@ export interface PlacedUpload extends ClassInEvent {
   upload: SheetUpload;
   content: SheetContent;
   position: Position;
-  test: TestRow;
+  /** Null only for a percentage or an outcome typed in a class with no test. */
+  test: TestRow | null;
   /** Absent for a spare sheet. */
   entry?: typeof entries.$inferSelect;
   judgeId: string | null;
@@ -39,6 +40,11 @@ function authorOf(
     isAssignedJudge: judgeId !== null && judgeId === assignedId,
   });
 
+  if (upload.source === 'typed') {
+    // Paper is typed for whoever sits there, and a class may have been given no judge at all.
+    const hasPanel = facts.assignments.some((seat) => seat.classId === theClass.id && seat.active);
+    return { judgeId: assignedId, isAssignedJudge: seats.length > 0 || (!hasPanel && position === 'C') };
+  }
   const named = facts.namedJudges.get(upload.judgeId ?? '');
   // A restore can forget a judge who was added late. Their sheets are then kept under their name.
   const goesByName = !named && upload.substituteName;
@@ -49,6 +55,13 @@ function authorOf(
   const ownId = rights?.judgeIds.find((id) => seats.some(({ judgeId }) => judgeId === id));
   if (ownId) return judgedBy(ownId);
   return rights?.wholeEvent ? judgedBy(assignedId) : null;
+}
+
+function contentOf(upload: SheetUpload): SheetContent {
+  const { marks, errors, technicalPenalty, incidents, outcome, outcomeReason, remarks, typedPercent } = upload;
+  const content = { marks, errors, technicalPenalty, incidents, outcome, outcomeReason, remarks };
+  if (upload.source === 'relayed') return withoutWords(content);
+  return upload.source === 'typed' && typedPercent !== undefined ? { ...content, typedPercent } : content;
 }
 
 /** Returns the reason when the upload must be refused. */
@@ -62,13 +75,23 @@ export function placeUpload(facts: SyncFacts, upload: SheetUpload): PlacedUpload
   const position = (spare ?? ride)?.position;
   if (!inEvent || !position || (!spare && entry?.eventId !== inEvent.event.id)) return NOT_YOURS;
 
+  if (upload.source && !facts.rightsByEvent.get(inEvent.event.id)?.wholeEvent)
+    return 'Only the organiser can relay marks or type them in.';
+  if (upload.source && upload.status === 'draft') return 'Only a finished sheet can be relayed or typed in.';
   const author = authorOf(facts, upload, inEvent, position);
   if (!author) return NOT_YOURS;
-  const test = facts.tests.get((markedAs ?? inEvent.theClass).testId ?? '');
-  if (test?.orgId !== inEvent.event.orgId) return "This sheet's test is not one of the organiser's.";
+  const { testId } = markedAs ?? inEvent.theClass;
+  const markedOn = facts.tests.get(testId ?? '') ?? null;
+  const needsNoTest = upload.source === 'typed' && !testId;
+  if (!needsNoTest && markedOn?.orgId !== inEvent.event.orgId)
+    return "This sheet's test is not one of the organiser's.";
 
-  const { marks, errors, technicalPenalty, incidents, outcome, outcomeReason, remarks } = upload;
-  const content = { marks, errors, technicalPenalty, incidents, outcome, outcomeReason, remarks };
-  const problem = upload.status === 'submitted' ? whyNotSubmittable(test, content) : null;
-  return problem ?? { ...inEvent, ...author, upload, content, position, test, entry };
+  const content = contentOf(upload);
+  const isDraft = upload.status === 'draft';
+  const problem = isDraft ? null : whyNotSubmittable(markedOn, content);
+  if (problem) return problem;
+  const current = facts.tests.get(inEvent.theClass.testId ?? '') ?? null;
+  const carriesOver =
+    inEvent.theClass.rescoredFrom.includes(testId ?? '') && (isDraft || !whyNotSubmittable(current, content));
+  return { ...inEvent, ...author, upload, content, position, test: carriesOver ? current : markedOn, entry };
 }

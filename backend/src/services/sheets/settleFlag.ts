@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { FlagDecision } from '@equestrian/core/api/flags';
 import { sheetIdOf } from '@equestrian/core/sheets/identity';
+import { isWordless } from '@equestrian/core/sheets/sources';
 import { and, eq } from 'drizzle-orm';
 import { theRow } from '../../database/queries';
 import { entries } from '../../database/schema/entries';
@@ -11,7 +11,7 @@ import { managedClass } from '../../policies/organisers';
 import { conflict, found, invalid } from '../../refusal';
 import { timestamp, transact, type Context, type Work } from '../context';
 import { updateEntry } from '../entries/entryList';
-import { addVersions, countedVersions, countVersions, type VersionRow } from './versions';
+import { addVersions, countedVersions, countVersions, descendant, type VersionRow } from './versions';
 
 /** If the ride already has a different sheet from that position, the two are flagged for the organiser to compare. */
 async function matchSpare(
@@ -29,18 +29,17 @@ async function matchSpare(
   if (!entry) throw invalid('entryId', "Choose the ride in this sheet's class that it belongs to.");
   const sheetId = sheetIdOf(entry.id, spare.position);
   const [standing] = await countedVersions(work, eq(countedSheets.sheetId, sheetId));
-  if (standing?.contentHash === spare.contentHash) return entry.id;
+  const sameMarks = standing?.marksHash === spare.marksHash;
+  if (standing?.contentHash === spare.contentHash || (sameMarks && isWordless(spare.source))) return entry.id;
   await addVersions(work, entry.eventId, [
-    {
-      ...spare,
-      id: randomUUID(),
+    descendant(spare, {
+      source: 'matched',
       sheetId,
       entryId: entry.id,
       addedBy: account.userId,
       reason: `Matched from the spare sheet for bridle number ${spare.spareBridleNo}.`,
-      flagReason: standing ? 'differs' : null,
-      receivedAt: undefined,
-    },
+      flagReason: !standing || (sameMarks && isWordless(standing.source)) ? null : 'differs',
+    }),
   ]);
   return entry.id;
 }

@@ -22,7 +22,7 @@ export async function enrolSubstitutes({ db }: Work, uploads: PlacedUpload[]): P
 export function storeSignatures({ db }: Work, uploads: PlacedUpload[], sent: Signature[]): Promise<void> {
   const rows = sent.flatMap((signature) => {
     const signers = uploads.flatMap(({ upload, judgeId }) =>
-      upload.signatureId === signature.id && judgeId ? [judgeId] : [],
+      !upload.source && upload.signatureId === signature.id && judgeId ? [judgeId] : [],
     );
     return [...new Set(signers)].map((judgeId) => ({ ...signature, judgeId }));
   });
@@ -32,15 +32,9 @@ export function storeSignatures({ db }: Work, uploads: PlacedUpload[], sent: Sig
 /** Keeps the highest revision from this device, in whatever order they arrive. */
 export function storeDrafts({ db }: Work, deviceId: string, uploads: PlacedUpload[]): Promise<void> {
   const rows = uploads
-    .map(({ upload: { id: sheetId, revision }, theClass, test, judgeId, content }) => ({
-      sheetId,
-      deviceId,
-      revision,
-      classId: theClass.id,
-      testId: test.id,
-      judgeId,
-      content,
-    }))
+    .flatMap(({ upload: { id: sheetId, revision }, theClass, test, judgeId, content }) =>
+      test ? [{ sheetId, deviceId, revision, classId: theClass.id, testId: test.id, judgeId, content }] : [],
+    )
     .sort((a, b) => a.revision - b.revision);
   const latest = [...new Map(rows.map((row) => [row.sheetId, row])).values()];
   return inBatches(latest, (batch) =>

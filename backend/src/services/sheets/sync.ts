@@ -1,21 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import { SheetUpload, type SyncReply, type SyncRequest, type SyncResult } from '@equestrian/core/api/sheets';
-import { FLAG_REASONS } from '@equestrian/core/sheets/flagReasons';
+import { SheetUpload, type SyncReply, type SyncRequest } from '@equestrian/core/api/sheets';
 import * as z from 'zod';
 import { tellOrganisers } from '../../listeners/sheetsChanged';
 import type { Actor } from '../../policies/actor';
 import { transact, type Context } from '../context';
 import { serverIdentity } from '../server';
-import { flagReasonFor } from './flagReason';
-import { placeUpload, type PlacedUpload } from './placeUpload';
+import { judgeSubmission, type Verdict } from './judgeSubmission';
+import { placeUpload } from './placeUpload';
 import { enrolSubstitutes, storeDrafts, storeSignatures } from './storeUploads';
-import { lockAndReadFacts, type SyncFacts } from './syncFacts';
-import { addVersions, hashContent, type NewVersion } from './versions';
+import { lockAndReadFacts } from './syncFacts';
+import { addVersions } from './versions';
 
 /** Sheets are checked one at a time, so that a malformed one cannot hold up the rest. */
 export type SyncBatch = Omit<SyncRequest, 'sheets'> & { sheets: unknown[] };
-
-type Verdict = Pick<SyncResult, 'result' | 'message'> & { version?: NewVersion };
 
 const NO_ECHO = { id: '', revision: 0 };
 const Echo = z
@@ -26,36 +22,6 @@ function parseUpload(sent: unknown): SheetUpload | string {
   const { data, error } = SheetUpload.safeParse(sent);
   const [issue] = error?.issues ?? [];
   return data ?? `${issue?.message} (${issue?.path.join('.')})`;
-}
-
-/** A submission seen before changes nothing and gets its first answer, so a late repeat cannot undo a correction. */
-function judgeSubmission(facts: SyncFacts, placed: PlacedUpload, deviceId: string): Verdict {
-  const { upload, content, theClass, position, entry, test, judgeId } = placed;
-  const [sheetId, contentHash] = [upload.id, hashContent(content)];
-  const earlier = facts.versions.find((each) => each.sheetId === sheetId && each.contentHash === contentHash);
-  const flagReason = earlier ? earlier.flagReason : flagReasonFor(placed, facts.countedSheetIds.has(sheetId));
-  const answer: Verdict = flagReason ? { result: 'flagged', message: FLAG_REASONS[flagReason] } : { result: 'saved' };
-  if (earlier) return answer;
-
-  facts.versions.push({ sheetId, contentHash, flagReason });
-  if (!flagReason) facts.countedSheetIds.add(sheetId);
-  const version: NewVersion = {
-    id: randomUUID(),
-    sheetId,
-    classId: theClass.id,
-    position,
-    entryId: entry?.id,
-    spareBridleNo: entry ? null : upload.spare?.bridleNo,
-    testId: test.id,
-    content,
-    contentHash,
-    judgeId,
-    signatureId: upload.signatureId,
-    deviceId,
-    reason: upload.amendmentReason,
-    flagReason,
-  };
-  return { ...answer, version };
 }
 
 const isAccepted = <Item>(item: Item | string): item is Item => typeof item !== 'string';

@@ -1,7 +1,8 @@
 import type { SheetUpload } from '@equestrian/core/api/sheets';
 import { Id } from '@equestrian/core/api/common';
+import { groupBy } from '@equestrian/core/lists/groupBy';
 import { rideOfSheet } from '@equestrian/core/sheets/identity';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import { isAnyOf } from '../../database/queries';
 import { entries } from '../../database/schema/entries';
 import { classes, events } from '../../database/schema/events';
@@ -12,9 +13,9 @@ import { judgingRights, type JudgingRights } from '../../policies/judging';
 import type { ClassInEvent } from '../../policies/organisers';
 import type { Work } from '../context';
 import { testsById, type TestRow } from '../tests/tests';
-import type { VersionRow } from './versions';
+import type { NewVersion } from './versions';
 
-export type KnownVersion = Pick<VersionRow, 'sheetId' | 'contentHash' | 'flagReason'>;
+export type KnownVersion = Omit<NewVersion, 'content'>;
 
 /** All that deciding a batch needs, read in a fixed number of queries however many sheets there are. */
 export interface SyncFacts {
@@ -26,9 +27,9 @@ export interface SyncFacts {
   /** The judges that the uploads name. */
   namedJudges: Map<string, typeof judges.$inferSelect>;
   rightsByEvent: Map<string, JudgingRights>;
-  /** Oldest first. Deciding a batch adds to these two. */
-  versions: KnownVersion[];
-  countedSheetIds: Set<string>;
+  /** By sheet, oldest first. Deciding a batch adds to these two. */
+  versions: Map<string, KnownVersion[]>;
+  counted: Map<string, KnownVersion>;
 }
 
 const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> => new Map(rows.map((row) => [row.id, row]));
@@ -73,13 +74,9 @@ export async function lockAndReadFacts(work: Work, actor: Actor, uploads: SheetU
 
   const judgeIds = uploads.flatMap(({ judgeId }) => judgeId ?? []);
   const submittedIds = uploads.filter(({ status }) => status === 'submitted').map(({ id }) => id);
+  const { content, ...known } = getTableColumns(sheetVersions);
   const versions = await db
-    .select({
-      sheetId: sheetVersions.sheetId,
-      contentHash: sheetVersions.contentHash,
-      flagReason: sheetVersions.flagReason,
-      countedId: countedSheets.versionId,
-    })
+    .select({ ...known, countedId: countedSheets.versionId })
     .from(sheetVersions)
     .leftJoin(countedSheets, eq(countedSheets.sheetId, sheetVersions.sheetId))
     .where(isAnyOf(sheetVersions.sheetId, submittedIds))
@@ -103,7 +100,7 @@ export async function lockAndReadFacts(work: Work, actor: Actor, uploads: SheetU
       ),
     namedJudges: byId(judgeIds.length > 0 ? await db.select().from(judges).where(isAnyOf(judges.id, judgeIds)) : []),
     rightsByEvent,
-    versions,
-    countedSheetIds: new Set(versions.filter(({ countedId }) => countedId).map(({ sheetId }) => sheetId)),
+    versions: groupBy(versions, ({ sheetId }) => sheetId),
+    counted: new Map(versions.filter(({ id, countedId }) => id === countedId).map((each) => [each.sheetId, each])),
   };
 }

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { SheetContent } from '@equestrian/core/api/sheets';
-import { contentKey } from '@equestrian/core/sheets/content';
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { inBatches } from '../../database/queries';
+import { contentKey, marksKey, withWordsOf } from '@equestrian/core/sheets/content';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { inBatches, isAnyOf } from '../../database/queries';
 import { entries } from '../../database/schema/entries';
 import { countedSheets, flags, sheetVersions } from '../../database/schema/sheets';
 import { sha256 } from '../accounts/secrets';
@@ -10,7 +11,41 @@ import type { Context, Work } from '../context';
 export type VersionRow = typeof sheetVersions.$inferSelect;
 export type NewVersion = typeof sheetVersions.$inferInsert & { id: string };
 
-export const hashContent = (content: SheetContent): string => sha256(contentKey(content));
+export function hashed(content: SheetContent): Pick<VersionRow, 'content' | 'contentHash' | 'marksHash'> {
+  return { content, contentHash: sha256(contentKey(content)), marksHash: sha256(marksKey(content)) };
+}
+
+/** A judge's sheet whose marks were here before it. It neither counts nor is flagged in its own right. */
+export const onlyAddsWords = ({ source, originId }: Pick<NewVersion, 'source' | 'originId'>): boolean =>
+  source === 'judge' && !!originId;
+
+/** The next version made from this one by the organiser. */
+export function descendant(
+  parent: VersionRow,
+  change: Pick<VersionRow, 'source' | 'addedBy' | 'reason'> & Partial<NewVersion>,
+): NewVersion {
+  const originId = parent.originId ?? parent.id;
+  return { ...parent, id: randomUUID(), originId, flagReason: null, receivedAt: undefined, ...change };
+}
+
+/**
+ * Versions as people read them. Relayed and typed marks, and all made from them, take their comments from the judge's
+ * own sheet once it is here, and its signature unless the marks have since been corrected.
+ */
+export async function withJudgesWords({ db }: Context, versions: VersionRow[]): Promise<VersionRow[]> {
+  const origins = versions.map(({ id, originId }) => originId ?? id);
+  const worded = await db
+    .select()
+    .from(sheetVersions)
+    .where(and(isAnyOf(sheetVersions.originId, origins), eq(sheetVersions.source, 'judge')));
+  const byOrigin = new Map(worded.map((version) => [version.originId, version]));
+  return versions.map((version) => {
+    const own = byOrigin.get(version.originId ?? version.id);
+    if (!own) return version;
+    const signatureId = own.marksHash === version.marksHash ? own.signatureId : null;
+    return { ...version, content: withWordsOf(version.content, own.content), judgeId: own.judgeId, signatureId };
+  });
+}
 
 /** `where` may use countedSheets, sheetVersions and entries. */
 export async function countedVersions({ db }: Context, where: SQL | undefined): Promise<VersionRow[]> {
@@ -26,7 +61,8 @@ export async function countedVersions({ db }: Context, where: SQL | undefined): 
 /** The caller holds the lock of each version's class. */
 export function countVersions({ db }: Work, versions: Pick<NewVersion, 'id' | 'sheetId' | 'entryId'>[]): Promise<void> {
   const rows = versions.flatMap(({ id, sheetId, entryId }) => (entryId ? [{ sheetId, entryId, versionId: id }] : []));
-  return inBatches(rows, (batch) =>
+  const latest = [...new Map(rows.map((row) => [row.sheetId, row])).values()];
+  return inBatches(latest, (batch) =>
     db
       .insert(countedSheets)
       .values(batch)
@@ -34,13 +70,14 @@ export function countVersions({ db }: Work, versions: Pick<NewVersion, 'id' | 's
   );
 }
 
-/** Stores versions. Each with a `flagReason` waits for the organiser; each other one counts. */
+/** Stores versions. Each with a `flagReason` waits for the organiser; each other one counts, unless it is a void. */
 export async function addVersions(work: Work, eventId: string, versions: NewVersion[]): Promise<void> {
-  const raised = versions.filter(({ flagReason }) => flagReason).map(({ id }) => ({ eventId, versionId: id }));
+  const standing = versions.filter((version) => !onlyAddsWords(version) && version.source !== 'voided');
+  const raised = standing.filter(({ flagReason }) => flagReason).map(({ id }) => ({ eventId, versionId: id }));
   await inBatches(versions, (batch) => work.db.insert(sheetVersions).values(batch));
   await inBatches(raised, (batch) => work.db.insert(flags).values(batch));
   await countVersions(
     work,
-    versions.filter(({ flagReason }) => !flagReason),
+    standing.filter(({ flagReason }) => !flagReason),
   );
 }
