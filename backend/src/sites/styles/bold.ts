@@ -63,6 +63,7 @@ header { display: flex; flex-direction: column; background: var(--deep); color: 
   .menu a { padding: 6px 22px; border-left: 6px solid transparent; outline-offset: -3px }
   .menu a:hover, .menu [aria-current] { border-color: var(--accentOnDeep); color: var(--accentOnDeep) }
   .account { order: 1; justify-content: flex-start; padding: 8px 28px; border-top: 1px solid #fff3; border-bottom: 0 }
+  .account a { justify-content: flex-start }
   footer { border-left: 1px solid #fff3 }
 }
 `;
