@@ -1,19 +1,14 @@
 import { expect, test } from '@playwright/test';
-import sharp from 'sharp';
 import { register } from '../backend/test/support/client';
 import { createClub } from '../backend/test/support/show';
+import { createSite, picture } from '../backend/test/support/site';
 import { button, expectAccessible, field, heading, PHONE, signIn, words } from './support/app';
 import { addPage, link, openTab, pdfOf, previewIn, publish, siteIn } from './support/clubSite';
 import { chooseFile } from './support/files';
 import { provedAccount } from './support/mailbox';
 
-const photo = () =>
-  sharp({ create: { width: 1600, height: 900, channels: 3, background: '#7a9a5a' } })
-    .jpeg()
-    .toBuffer();
-
 async function choosePhoto(page, buttonName) {
-  await chooseFile(page, buttonName, await photo(), 'arena.jpg', 'image/jpeg');
+  await chooseFile(page, buttonName, await picture(1600, 900).jpeg().toBuffer(), 'arena.jpg', 'image/jpeg');
 }
 
 async function signedInPage(browser, account, path, options = {}) {
@@ -37,6 +32,7 @@ test('an admin builds a site, and a member, a non-member and a stranger each see
     await page.getByRole('radio', { name: 'Burgundy' }).click();
     await page.getByRole('radio', { name: /^Bold/ }).click();
     await field(page, 'Main colour').fill('1B2F5B');
+    await expect.poll(() => previewIn(page).locator('style').textContent()).toContain('#1b2f5b');
     await choosePhoto(page, 'Choose banner');
     await expect(button(page, 'Change banner')).toBeVisible();
     await expectAccessible(page);
@@ -82,7 +78,7 @@ test('an admin builds a site, and a member, a non-member and a stranger each see
     await choosePhoto(page, 'Insert a picture');
     await field(page, 'What does it show?').fill('Fresh sand');
     await button(page, 'Insert').click();
-    await expect(previewIn(page).getByAltText('Fresh sand')).toHaveJSProperty('complete', true);
+    await expect(previewIn(page).getByAltText('Fresh sand')).not.toHaveJSProperty('naturalWidth', 0);
     await publish(page);
     await button(page, 'Back').click();
 
@@ -145,16 +141,16 @@ test('two editors keep both texts until one is chosen, and an editor sees no mem
   browser,
   baseURL,
 }) => {
-  const host = await createClub(baseURL);
-  const post = await addPage(host, 'Fees');
+  const site = await createSite(baseURL);
+  const post = await addPage(site, 'Fees');
   const editor = await provedAccount(baseURL, { name: 'Edie Editor' });
-  await signIn(page, host.organiser, `/site/${host.club.id}/members`);
+  await signIn(page, site.admin, `/site/${site.club.id}/members`);
   await button(page, 'Invite an editor').click();
   await field(page, 'Email').fill(editor.email);
   await button(page, 'Invite').click();
   await expect(words(page, 'Can edit the site')).toBeVisible();
 
-  const other = await signedInPage(browser, editor, `/site/${host.club.id}/pages`, { viewport: PHONE });
+  const other = await signedInPage(browser, editor, `/site/${site.club.id}/pages`, { viewport: PHONE });
   await button(other, /^Fees/).waitFor();
   await expect(other.getByRole('tab', { name: 'Members' })).toBeHidden();
   await button(other, /^Fees/).click();
@@ -182,10 +178,10 @@ test('typed text outlasts a failed save, leaving and a reload, and an earlier ve
   page,
   baseURL,
 }) => {
-  const host = await createClub(baseURL);
-  const post = await addPage(host, 'Fees');
-  const saved = () => host.organiser.get(`/site-posts/${post.id}`);
-  await signIn(page, host.organiser, `/site/${host.club.id}/design`);
+  const site = await createSite(baseURL);
+  const post = await addPage(site, 'Fees');
+  const saved = () => site.admin.get(`/site-posts/${post.id}`);
+  await signIn(page, site.admin, `/site/${site.club.id}/design`);
   await field(page, 'Welcome').fill('Not published yet');
   await openTab(page, 'Pages');
   await button(page, /^Fees/).click();

@@ -24,13 +24,5 @@ export function pdfOf(lines) {
   return buffer(pdf);
 }
 
-export async function addPage({ organiser, club }, title, details = {}) {
-  const draft = { title, body: `All about ${title}.`, pictureId: null, membersOnly: false, ...details };
-  const { id, revision } = await organiser.post(`/sites/${club.id}/posts`, { kind: 'page', draft });
-  return organiser.post(`/site-posts/${id}/publish`, { revision });
-}
-
-export async function admit({ organiser, club }, rider) {
-  await rider.post(`/sites/${club.id}/join`);
-  await organiser.put(`/sites/${club.id}/members/${rider.id}`, {});
-}
+export const addPage = (site, title, draft = {}) =>
+  site.publish('page', { title, body: `All about ${title}.`, ...draft });

@@ -17,10 +17,10 @@ import { VisitView } from './VisitView';
 const GOING_BACK = ['GO_BACK', 'POP'];
 const CLOSE = StackActions.pop();
 
-export function OpenSite({ club, startPath }: { club: Club; startPath: string | undefined }): ReactNode {
+export function OpenSite({ club, routePath = '/' }: { club: Club; routePath: string | undefined }): ReactNode {
   const go = useGo();
   const navigation = useNavigation<NavigationProp<Record<string, { path?: string }>>>();
-  const [visit, tell] = useVisit(club.id, startPath);
+  const [visit, tell] = useVisit(club.id, routePath);
   const join = useAskToJoin();
   const mayEdit = useEditableSites().some(({ id }) => id === club.id);
   const { bottom } = useSafeAreaInsets();
@@ -33,10 +33,9 @@ export function OpenSite({ club, startPath }: { club: Club; startPath: string | 
   });
 
   // The screen's address follows the page, so that reloading the app comes back to it.
-  useEffect(
-    () => navigation.setParams({ path: visit.path === '/' ? undefined : visit.path }),
-    [navigation, visit.path],
-  );
+  useEffect(() => {
+    if (visit.path !== routePath) navigation.setParams({ path: visit.path === '/' ? undefined : visit.path });
+  }, [navigation, visit.path, routePath]);
   useEffect(() => navigation.setOptions({ title: club.name }), [navigation, club.name]);
 
   const shownStanding = useRef(club.standing);

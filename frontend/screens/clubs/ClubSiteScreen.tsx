@@ -5,6 +5,6 @@ import type { ScreenProps } from '../../navigation/routes/types';
 
 export function ClubSiteScreen({ params }: ScreenProps<'ClubSite'>): ReactNode {
   return (
-    <WithClub slug={params.slug}>{(club) => <OpenSite key={club.id} club={club} startPath={params.path} />}</WithClub>
+    <WithClub slug={params.slug}>{(club) => <OpenSite key={club.id} club={club} routePath={params.path} />}</WithClub>
   );
 }
