@@ -210,3 +210,15 @@ test('typed text outlasts a failed save, leaving and a reload, and an earlier ve
   await button(page, 'Unpublish').click();
   await expect.poll(async () => (await saved()).status).toBe('draft');
 });
+
+test('a wrong file or colour is refused in words, and changes nothing', async ({ page, baseURL }) => {
+  await signIn(page, (await createSite(baseURL)).admin, '/site');
+  await chooseFile(page, 'Choose logo', '<svg xmlns="http://www.w3.org/2000/svg"/>', 'logo.svg', 'image/svg+xml');
+  await expect(page.getByRole('alert')).toContainText('PNG');
+  await chooseFile(page, 'Choose banner', Buffer.alloc(16 * 1024 * 1024), 'huge.jpg', 'image/jpeg');
+  await expect(page.getByRole('alert')).toContainText('up to 15 MB');
+  await field(page, 'Main colour').fill('red; background: url(x)');
+  await field(page, 'Main colour').blur();
+  await expect(words(page, /Enter a colour such as/)).toBeVisible();
+  await expect(button(page, 'Publish changes')).toBeDisabled();
+});

@@ -32,6 +32,10 @@
         outline: 2px solid var(--focus-ring);
         outline-offset: -2px;
       }
+      /* A text field's box shows the focus. */
+      [aria-invalid]:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>
