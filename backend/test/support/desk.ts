@@ -23,7 +23,7 @@ export async function deskAndTablet(origin, options = {}) {
     relay: (...sheets) => desk.sync(...sheets.map((sheet) => ({ ...sheet, source: 'relayed' }))),
     /** Corrects, voids or moves the sheet from C as it stands now. */
     change: async (entry, change) =>
-      show.organiser.post(`/sheets/${entry.id}-C/changes`, { seen: (await history(entry)).stamp, ...change }),
+      show.organiser.post(`/sheets/${entry.id}-C/changes`, { seen: (await history(entry)).countedId, ...change }),
     async percents() {
       const { rows } = await show.results(theClass);
       return entries.map(({ id }) => rows.find(({ entryId }) => entryId === id)?.percent);

@@ -38,5 +38,7 @@ export const FlagDecision = z.object({
   accept: z.boolean(),
   /** The ride that a spare sheet belongs to. */
   entryId: Id.optional(),
+  /** The counted version that was on the screen. If another counts by now, accepting is refused. */
+  seen: Id.nullish(),
 });
 export type FlagDecision = z.infer<typeof FlagDecision>;

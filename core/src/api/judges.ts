@@ -18,6 +18,12 @@ export const JudgeDetails = z.object({
 });
 export type JudgeDetails = z.infer<typeof JudgeDetails>;
 
+export const Replacement = JudgeDetails.omit({ assignments: true }).extend({
+  /** Left signed in, the outgoing judge's tablets still deliver their sheets, flagged. */
+  revokeTablets: z.boolean().default(false),
+});
+export type Replacement = z.infer<typeof Replacement>;
+
 export const Judge = z.object({ id: Id, name: z.string(), assignments: z.array(Assignment) });
 export type Judge = z.infer<typeof Judge>;
 

@@ -30,5 +30,7 @@ export interface PushMessages {
   'results:withdrawn': ResultsNews;
   /** To the event's organisers, when a sheet or a flag changes, or a tablet signs in. */
   'sheets:changed': { eventId: string };
+  /** To the same people, when a tablet makes contact. Only these arenas' live desks need reading again. */
+  'desk:changed': { eventId: string; arenas: string[] };
 }
 export type PushName = keyof PushMessages;

@@ -43,3 +43,19 @@ export const RescueFile = z.object({
   unreadable: z.array(z.object({ key: z.string(), text: z.string().nullable() })),
 });
 export type RescueFile = z.infer<typeof RescueFile>;
+
+export const RESCUE_BYTE_LIMIT = 20 * 1024 * 1024;
+export const RESCUE_TOO_LARGE = 'That file is over 20 MB, so it is not a rescue file.';
+
+/** What became of one upload. `words` is a judge's sheet whose marks were already in; `known` changed nothing. */
+export const RescueResult = z.enum(['counted', 'flagged', 'words', 'known', 'draft', 'refused']);
+export type RescueResult = z.infer<typeof RescueResult>;
+
+export const RescueReport = z.object({
+  sheets: z.array(RescuedSheet.shape.ride.extend({ result: RescueResult, message: z.string().optional() })),
+  /** What the file holds that was not imported: unfinished amendments and versions set aside, damaged sheets, other events. */
+  otherVersions: z.int(),
+  unreadable: z.int(),
+  otherEvents: z.array(z.string()),
+});
+export type RescueReport = z.infer<typeof RescueReport>;

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { deskRoutes } from './desk';
 import { entryRoutes } from './entries';
 import { eventRoutes } from './events';
 import { importRoutes } from './imports';
@@ -16,6 +17,7 @@ import { testRoutes } from './tests';
 
 export const API_ROUTES = [
   accountRoutes,
+  deskRoutes,
   entryRoutes,
   eventRoutes,
   importRoutes,

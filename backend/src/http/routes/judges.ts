@@ -1,9 +1,17 @@
 import { TabletSession, TabletSignIn } from '@equestrian/core/api/accounts';
 import { IdParams, pageOf, PageQuery } from '@equestrian/core/api/common';
-import { AssignedEvent, JudgeDetails, JudgeParams, ListedJudge, TabletCode } from '@equestrian/core/api/judges';
+import { EventTablet, TabletParams } from '@equestrian/core/api/desk';
+import {
+  AssignedEvent,
+  JudgeDetails,
+  JudgeParams,
+  ListedJudge,
+  Replacement,
+  TabletCode,
+} from '@equestrian/core/api/judges';
 import { listAssignedEvents } from '../../services/judges/assignedEvents';
-import { addJudge, changeJudge, listJudges, removeJudge } from '../../services/judges/judges';
-import { issueTabletCode, lendTablet, signInTablet } from '../../services/judges/tablets';
+import { addJudge, changeJudge, listJudges, removeJudge, replaceJudge } from '../../services/judges/judges';
+import { issueTabletCode, lendTablet, listTablets, revokeTablet, signInTablet } from '../../services/judges/tablets';
 import type { Context } from '../../services/context';
 import { ACCOUNT, ACCOUNT_OR_TABLET, SIGNING_IN, type Api } from '../api';
 import { accountOf, actorOf } from '../guard';
@@ -71,6 +79,33 @@ export function judgeRoutes(api: Api, context: Context): void {
       },
     },
     (request) => lendTablet(context, accountOf(request), request.params.id),
+  );
+  api.post(
+    '/events/:id/judges/:judgeId/replace',
+    {
+      config: ACCOUNT,
+      schema: {
+        summary: "Give a judge's classes to a new judge",
+        params: JudgeParams,
+        body: Replacement,
+        response: { 200: ListedJudge },
+      },
+    },
+    (request) => replaceJudge(context, accountOf(request), request.params, request.body),
+  );
+  api.get(
+    '/events/:id/tablets',
+    {
+      config: ACCOUNT,
+      schema: { summary: 'The devices signed in to judge', params: IdParams, response: { 200: pageOf(EventTablet) } },
+    },
+    (request) => listTablets(context, accountOf(request), request.params.id),
+  );
+  api.delete(
+    '/events/:id/tablets/:tabletId',
+    { config: ACCOUNT, schema: { summary: 'Revoke a tablet', params: TabletParams } },
+    async (request, reply) =>
+      reply.code(204).send(await revokeTablet(context, accountOf(request), request.params.id, request.params.tabletId)),
   );
   api.post(
     '/auth/tablet',

@@ -1,14 +1,16 @@
 import type { Page } from '@equestrian/core/api/common';
-import type { JudgeDetails, ListedJudge } from '@equestrian/core/api/judges';
+import type { JudgeDetails, ListedJudge, Replacement } from '@equestrian/core/api/judges';
 import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
 import { theRow } from '../../database/queries';
 import { judges } from '../../database/schema/judges';
 import { sessions, tabletCodes } from '../../database/schema/sessions';
 import { inviteJudge } from '../../listeners/judgeInvited';
+import { tellOrganisers } from '../../listeners/sheetsChanged';
 import type { Account } from '../../policies/actor';
 import { managedEvent, type EventRow } from '../../policies/organisers';
 import { found, invalid } from '../../refusal';
 import { attachByEmail } from '../accounts/attachByEmail';
+import { endSessions } from '../accounts/sessions';
 import { transact, type Context, type Work } from '../context';
 import { activeAssignments, assign } from './assignments';
 
@@ -99,5 +101,22 @@ export function removeJudge(context: Context, account: Account, ref: JudgeRef): 
     await assign(work, judge, []);
     await work.db.delete(tabletCodes).where(eq(tabletCodes.judgeId, judge.id));
     await work.db.update(judges).set({ removed: true }).where(eq(judges.id, judge.id));
+  });
+}
+
+/** The newcomer takes over every seat, and their first download brings the drafts that have been synced. */
+export function replaceJudge(
+  context: Context,
+  account: Account,
+  ref: JudgeRef,
+  { revokeTablets, ...newcomer }: Replacement,
+): Promise<ListedJudge> {
+  return transact(context, async (work) => {
+    const [event, outgoing] = await managedJudge(work, account, ref);
+    const assignments = await activeAssignments(work, eq(judges.id, outgoing.id));
+    await removeJudge(work, account, ref);
+    if (revokeTablets) await endSessions(work, eq(sessions.judgeId, outgoing.id));
+    await tellOrganisers(work, event);
+    return addJudge(work, account, event.id, { ...newcomer, assignments });
   });
 }

@@ -8,39 +8,30 @@ import { entries } from '../../database/schema/entries';
 import { classes, events } from '../../database/schema/events';
 import { judges } from '../../database/schema/judges';
 import { countedSheets, drafts } from '../../database/schema/sheets';
+import { tellDesk } from '../../listeners/sheetsChanged';
 import type { Actor } from '../../policies/actor';
 import { judgingRights } from '../../policies/judging';
 import { forbidden, found } from '../../refusal';
-import type { Context } from '../context';
+import { transact, type Context } from '../context';
 import { ridesWhere } from '../entries/rides';
+import { noteContact } from '../judges/contacts';
 import { judgesWhere } from '../judges/judges';
 import { serverIdentity } from '../server';
 import { testsById } from '../tests/tests';
+import { openDrafts } from './drafts';
 import { countedVersions, withJudgesWords, type VersionRow } from './versions';
 
 type Progress = Pick<DownloadedSheet, 'status' | 'content' | 'scoredOn'>;
 
-/** A draft on a test that its class no longer uses would put marks beside the wrong movements, so it is left out. */
 async function progressOf(
   context: Context,
   sheetIds: string[],
   versions: VersionRow[],
 ): Promise<Map<string, Progress>> {
   const counted = await withJudgesWords(context, versions);
-  const submitted = new Set(counted.map(({ sheetId }) => sheetId));
-  const oldestFirst = await context.db
-    .select({ sheetId: drafts.sheetId, content: drafts.content })
-    .from(drafts)
-    .innerJoin(classes, and(eq(classes.id, drafts.classId), eq(classes.testId, drafts.testId)))
-    .where(
-      isAnyOf(
-        drafts.sheetId,
-        sheetIds.filter((id) => !submitted.has(id)),
-      ),
-    )
-    .orderBy(drafts.receivedAt);
+  const unfinished = await openDrafts(context, isAnyOf(drafts.sheetId, sheetIds));
   return new Map<string, Progress>([
-    ...oldestFirst.map(({ sheetId, content }) => [sheetId, { status: 'draft', content }] as const),
+    ...[...unfinished.values()].map(({ sheetId, content }) => [sheetId, { status: 'draft', content }] as const),
     ...counted.map(
       ({ sheetId, content, testId }) => [sheetId, { status: 'submitted', content, scoredOn: testId }] as const,
     ),
@@ -119,6 +110,12 @@ export async function downloadEvent(
     ...sheets.map(({ scoredOn }) => scoredOn),
   ]);
 
+  if (judgeId || actor.kind === 'tablet') {
+    await transact(context, async (work) => {
+      await noteContact(work, actor, eventId, judgeId);
+      await tellDesk(work, event, listed);
+    });
+  }
   return {
     ...(await serverIdentity(context)),
     event,

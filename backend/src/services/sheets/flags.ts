@@ -1,41 +1,17 @@
 import type { Page, PageQuery } from '@equestrian/core/api/common';
-import type { Flag, SheetVersion } from '@equestrian/core/api/flags';
+import type { Flag } from '@equestrian/core/api/flags';
 import { and, eq, isNull } from 'drizzle-orm';
 import { isAnyOf } from '../../database/queries';
 import { entries } from '../../database/schema/entries';
 import { classes } from '../../database/schema/events';
-import { judges } from '../../database/schema/judges';
 import { countedSheets, flags, sheetVersions } from '../../database/schema/sheets';
 import type { Account } from '../../policies/actor';
 import { managedEvent } from '../../policies/organisers';
 import type { Context } from '../context';
 import { ridesWhere } from '../entries/rides';
-import { namesById } from '../names';
 import { page } from '../paging';
-import { testsById } from '../tests/tests';
-import { countedVersions, withJudgesWords, type VersionRow } from './versions';
-
-async function versionDescriber(
-  context: Context,
-  versions: VersionRow[],
-): Promise<(version: VersionRow) => SheetVersion> {
-  const tests = await testsById(
-    context,
-    versions.map(({ testId }) => testId),
-  );
-  const judgeNames = await namesById(
-    context,
-    judges,
-    versions.map(({ judgeId }) => judgeId),
-  );
-  const worded = new Map((await withJudgesWords(context, versions)).map((version) => [version.id, version]));
-  return (version) => ({
-    ...version,
-    ...worded.get(version.id),
-    test: tests.get(version.testId ?? '') ?? null,
-    judgeName: judgeNames.get(version.judgeId) ?? null,
-  });
-}
+import { versionDescriber } from './describeVersions';
+import { countedVersions } from './versions';
 
 /** The open flags, oldest first, each beside the version that counts at present. */
 export async function listFlags(

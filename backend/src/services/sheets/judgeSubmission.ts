@@ -7,9 +7,10 @@ import type { PlacedUpload } from './placeUpload';
 import type { KnownVersion, SyncFacts } from './syncFacts';
 import { hashed, onlyAddsWords, type NewVersion } from './versions';
 
-export type Verdict = Pick<SyncResult, 'result' | 'message'> & { version?: NewVersion };
+/** `version` is absent for a repeat. */
+export type Verdict = Pick<SyncResult, 'result' | 'message'> & { version?: NewVersion; isDraft?: boolean };
 
-function versionOf({ upload, content, theClass, position, entry, test, judgeId }: PlacedUpload): NewVersion {
+function versionOf({ upload, content, asMarked, theClass, position, entry, test, judgeId }: PlacedUpload): NewVersion {
   return {
     id: randomUUID(),
     sheetId: upload.id,
@@ -18,7 +19,8 @@ function versionOf({ upload, content, theClass, position, entry, test, judgeId }
     entryId: entry?.id,
     spareBridleNo: entry ? null : upload.spare?.bridleNo,
     testId: test?.id,
-    ...hashed(content),
+    ...hashed(asMarked),
+    content,
     source: upload.source ?? 'judge',
     judgeId,
     signatureId: upload.source ? null : upload.signatureId,
@@ -62,8 +64,12 @@ function standingFor(arrival: KnownVersion, history: KnownVersion[], counted?: K
 }
 
 /** A submission seen before changes nothing and gets its first answer, so a late repeat cannot undo a correction. */
-export function judgeSubmission(facts: SyncFacts, placed: PlacedUpload, deviceId: string): Verdict {
-  const arrival = { ...versionOf(placed), deviceId };
+export function judgeSubmission(
+  facts: SyncFacts,
+  placed: PlacedUpload,
+  sender: Pick<NewVersion, 'deviceId' | 'addedBy'>,
+): Verdict {
+  const arrival = { ...versionOf(placed), ...sender };
   const { sheetId } = arrival;
   const history = facts.versions.get(sheetId) ?? [];
   const earlier = earlierCopy(arrival, history);

@@ -2,6 +2,7 @@ import type { SheetContent, SheetUpload } from '@equestrian/core/api/sheets';
 import type { Position } from '@equestrian/core/scoring/vocabulary';
 import { whyNotSubmittable, withoutWords } from '@equestrian/core/sheets/content';
 import { isSpareSheetId, rideOfSheet } from '@equestrian/core/sheets/identity';
+import { carriedOver } from '@equestrian/core/tests/editions';
 import type { entries } from '../../database/schema/entries';
 import type { ClassInEvent } from '../../policies/organisers';
 import type { TestRow } from '../tests/tests';
@@ -11,6 +12,8 @@ import type { SyncFacts } from './syncFacts';
 export interface PlacedUpload extends ClassInEvent {
   upload: SheetUpload;
   content: SheetContent;
+  /** `content` before it was carried over to the edition that its class was rescored on. Repeats are known by this. */
+  asMarked: SheetContent;
   position: Position;
   /** Null only for a percentage or an outcome typed in a class with no test. */
   test: TestRow | null;
@@ -90,8 +93,9 @@ export function placeUpload(facts: SyncFacts, upload: SheetUpload): PlacedUpload
   const isDraft = upload.status === 'draft';
   const problem = isDraft ? null : whyNotSubmittable(markedOn, content);
   if (problem) return problem;
-  const current = facts.tests.get(inEvent.theClass.testId ?? '') ?? null;
-  const carriesOver =
-    inEvent.theClass.rescoredFrom.includes(testId ?? '') && (isDraft || !whyNotSubmittable(current, content));
-  return { ...inEvent, ...author, upload, content, position, test: carriesOver ? current : markedOn, entry };
+  const placed = { ...inEvent, ...author, upload, asMarked: content, content, position, test: markedOn, entry };
+  const current = facts.tests.get(inEvent.theClass.testId ?? '');
+  if (!markedOn || !current || !inEvent.theClass.rescoredFrom.includes(markedOn.id)) return placed;
+  if (!isDraft && whyNotSubmittable(current, content)) return placed;
+  return { ...placed, content: carriedOver(markedOn, current, content), test: current };
 }

@@ -11,7 +11,8 @@ import { managedClass } from '../../policies/organisers';
 import { conflict, found, invalid } from '../../refusal';
 import { timestamp, transact, type Context, type Work } from '../context';
 import { updateEntry } from '../entries/entryList';
-import { addVersions, countedVersions, countVersions, descendant, type VersionRow } from './versions';
+import { rescoreSheets } from './rescore';
+import { addVersions, countedAsSeen, countedVersions, countVersions, descendant, type VersionRow } from './versions';
 
 /** If the ride already has a different sheet from that position, the two are flagged for the organiser to compare. */
 async function matchSpare(
@@ -48,7 +49,7 @@ export function settleFlag(
   context: Context,
   account: Account,
   flagId: string,
-  { accept, entryId }: FlagDecision,
+  { accept, entryId, seen }: FlagDecision,
 ): Promise<void> {
   return transact(context, async (work) => {
     const { db } = work;
@@ -61,7 +62,7 @@ export function settleFlag(
         .where(isThisFlag),
       'flag',
     );
-    const { event } = await managedClass(db, account, version.classId, { lock: true });
+    const { event, theClass } = await managedClass(db, account, version.classId, { lock: true });
     const decision = accept ? 'accepted' : 'declined';
     const earlier = theRow(await db.select().from(flags).where(isThisFlag)).decision;
     if (earlier === decision) return;
@@ -72,10 +73,12 @@ export function settleFlag(
       .set({ decision, settledBy: account.userId, settledAt: timestamp(work) })
       .where(isThisFlag);
     if (accept) {
+      if (seen !== undefined) await countedAsSeen(work, version.sheetId, seen);
       await countVersions(work, [version]);
       const ridden = version.entryId ?? (await matchSpare(work, account, version, entryId));
       // Accepting says that the ride took place, even if it had been scratched.
       await updateEntry(work, ridden, { status: 'confirmed' });
+      await rescoreSheets(work, account, theClass, eq(countedSheets.entryId, ridden));
     }
     await tellOrganisers(work, event);
   });

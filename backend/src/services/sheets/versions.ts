@@ -5,6 +5,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { inBatches, isAnyOf } from '../../database/queries';
 import { entries } from '../../database/schema/entries';
 import { countedSheets, flags, sheetVersions } from '../../database/schema/sheets';
+import { conflict } from '../../refusal';
 import { sha256 } from '../accounts/secrets';
 import type { Context, Work } from '../context';
 
@@ -70,14 +71,27 @@ export function countVersions({ db }: Work, versions: Pick<NewVersion, 'id' | 's
   );
 }
 
-/** Stores versions. Each with a `flagReason` waits for the organiser; each other one counts, unless it is a void. */
+/** Stores versions. Each with a `flagReason` waits for the organiser; each other one counts, except a void, which leaves its sheet with none. */
 export async function addVersions(work: Work, eventId: string, versions: NewVersion[]): Promise<void> {
   const standing = versions.filter((version) => !onlyAddsWords(version) && version.source !== 'voided');
   const raised = standing.filter(({ flagReason }) => flagReason).map(({ id }) => ({ eventId, versionId: id }));
   await inBatches(versions, (batch) => work.db.insert(sheetVersions).values(batch));
   await inBatches(raised, (batch) => work.db.insert(flags).values(batch));
+  const voided = versions.filter(({ source }) => source === 'voided').map(({ sheetId }) => sheetId);
+  if (voided.length > 0) await work.db.delete(countedSheets).where(isAnyOf(countedSheets.sheetId, voided));
   await countVersions(
     work,
     standing.filter(({ flagReason }) => !flagReason),
   );
+}
+
+/** The version that counts, provided that it is the one the organiser was looking at. The caller holds the class's lock. */
+export async function countedAsSeen(work: Work, sheetId: string, seen: string | null): Promise<VersionRow | undefined> {
+  const [counted] = await countedVersions(work, eq(countedSheets.sheetId, sheetId));
+  if ((counted?.id ?? null) !== seen)
+    throw conflict(
+      'sheet-changed',
+      'This sheet changed while you were looking at it. Close this, check the sheet, then try again.',
+    );
+  return counted;
 }
