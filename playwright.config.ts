@@ -15,6 +15,7 @@ export default defineConfig({
     locale: 'en-AU',
     // Not the venue's zone, so that a time shown in the device's own would be caught.
     timezoneId: 'Australia/Perth',
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions,
   },
