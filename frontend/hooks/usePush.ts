@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { push, type PushMessage } from '../services/push';
 import { showToast } from '../store/toast';
+import { arenaKey } from './organiser/useDesk';
 import { useSession } from './useSession';
 
 // A tablet that comes back into range sends a morning's sheets in a burst.
@@ -25,9 +26,14 @@ export function usePush(openPath: (path: string) => void): void {
         void reads.invalidateQueries();
       }, GATHER_FOR);
     }
+    function refreshFor({ name, data }: PushMessage): void {
+      if (name !== 'desk:changed') return refreshSoon();
+      const keys = [['tablets', data.eventId], ...data.arenas.map((arena) => arenaKey(data.eventId, arena))];
+      for (const queryKey of keys) void reads.invalidateQueries({ queryKey });
+    }
     const stops = [
       push.onConnect(refreshSoon),
-      push.onMessage(refreshSoon),
+      push.onMessage(refreshFor),
       push.onMessage((message) => announce(message)),
       push.register(token),
     ];

@@ -5,11 +5,21 @@ import {
   type NearMatchAnswers,
   type TestReading,
 } from '@equestrian/core/api/imports';
+import { RESCUE_BYTE_LIMIT, RESCUE_TOO_LARGE, type RescueReport } from '@equestrian/core/api/rescue';
 import type { PickedFile } from '../platform/pickedFile';
 import { api, FILE_DEADLINE } from './client';
 
 async function upload<Reply>(url: string, file: PickedFile, answers?: NearMatchAnswers): Promise<Reply> {
   if ((file.size ?? 0) > IMPORT_BYTE_LIMIT) throw new Error(FILE_TOO_LARGE);
+  return postFile(url, file, answers);
+}
+
+export async function importRescueFile(eventId: string, file: PickedFile): Promise<RescueReport> {
+  if ((file.size ?? 0) > RESCUE_BYTE_LIMIT) throw new Error(RESCUE_TOO_LARGE);
+  return postFile(`/events/${eventId}/rescue`, file);
+}
+
+function postFile<Reply>(url: string, file: PickedFile, answers?: NearMatchAnswers): Promise<Reply> {
   const form = new FormData();
   if (answers) form.append('answers', JSON.stringify(answers));
   form.append('file', file.part);

@@ -23,7 +23,7 @@ const reading = (value: string | number | null | undefined, comment = ''): Readi
   comment: comment.trim(),
 });
 
-function resultOf({ test, content }: Version): Reading {
+export function resultOf({ test, content }: Version): Reading {
   const { outcome, percent } = test ? scoreSheet(test, content) : { outcome: content.outcome, percent: null };
   const figure = outcome === 'completed' ? (content.typedPercent ?? percent) : null;
   return reading(figure === null ? OUTCOME_LABELS[outcome] : formatPercent(figure), content.outcomeReason);

@@ -1,4 +1,6 @@
-import type { JudgeDetails, ListedJudge, TabletCode } from '@equestrian/core/api/judges';
+import type { EventTablet } from '@equestrian/core/api/desk';
+import type { JudgeDetails, ListedJudge, Replacement, TabletCode } from '@equestrian/core/api/judges';
+import { fetchTablets, replaceJudge, revokeTablet } from '../../services/liveDesk';
 import { addJudge, changeJudge, fetchJudges, issueTabletCode, removeJudge } from '../../services/organising';
 import { useRead, type Read } from '../useRead';
 import { useWrite, type Write } from '../useWrite';
@@ -15,3 +17,14 @@ export const useRemoveJudge = (eventId: string): Write<string> =>
 
 export const useTabletCode = (eventId: string): Write<string, TabletCode> =>
   useWrite((id: string) => issueTabletCode(eventId, id));
+
+export const useReplaceJudge = (eventId: string, id: string): Write<Replacement> =>
+  useWrite((replacement: Replacement) => replaceJudge(eventId, id, replacement), {
+    success: 'Judge replaced. Give the new judge a tablet code.',
+  });
+
+export const useTablets = (eventId: string): Read<EventTablet[]> =>
+  useRead(['tablets', eventId], () => fetchTablets(eventId));
+
+export const useRevokeTablet = (eventId: string): Write<string> =>
+  useWrite((id: string) => revokeTablet(eventId, id), { success: 'Tablet revoked.' });

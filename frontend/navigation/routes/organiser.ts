@@ -2,6 +2,7 @@ import { ImportStartListScreen } from '../../screens/organiser/ImportStartListSc
 import { ManageEventScreen, type EventPart } from '../../screens/organiser/ManageEventScreen';
 import { OrganiserEventsScreen } from '../../screens/organiser/OrganiserEventsScreen';
 import { ReviewResultsScreen } from '../../screens/organiser/ReviewResultsScreen';
+import { SheetHistoryScreen } from '../../screens/organiser/SheetHistoryScreen';
 import { TestEditorScreen } from '../../screens/organiser/TestEditorScreen';
 import { TestsScreen } from '../../screens/organiser/TestsScreen';
 import { EditPostScreen } from '../../screens/website/EditPostScreen';
@@ -15,6 +16,7 @@ export interface OrganiserParams {
   Tests: undefined;
   TestEditor: { id?: string } | undefined;
   ReviewResults: { eventId: string; classId: string };
+  SheetHistory: { eventId: string; sheetId: string };
   Website: { orgId?: string; part?: string } | undefined;
   EditPost: { id: string };
 }
@@ -27,7 +29,7 @@ export const organiserRoutes: Routes<OrganiserParams> = {
     tab: { label: 'Events', icon: 'event' },
   },
   ManageEvent: {
-    path: 'organise/:eventId/:part(classes|start-list|judges|results)?',
+    path: 'organise/:eventId/:part(classes|start-list|judges|desk|results)?',
     title: 'Event',
     component: ManageEventScreen,
     under: 'OrganiserEvents',
@@ -49,6 +51,12 @@ export const organiserRoutes: Routes<OrganiserParams> = {
     path: 'organise/:eventId/results/:classId',
     title: 'Results',
     component: ReviewResultsScreen,
+    under: 'OrganiserEvents',
+  },
+  SheetHistory: {
+    path: 'organise/:eventId/sheets/:sheetId',
+    title: 'Sheet',
+    component: SheetHistoryScreen,
     under: 'OrganiserEvents',
   },
   Website: {

@@ -5,6 +5,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Page } from '../../components/layout/Page';
 import { ClassesPart } from '../../components/organiser/classes/ClassesPart';
+import { DeskPart } from '../../components/organiser/desk/DeskPart';
 import { Checklist, NextStep } from '../../components/organiser/events/Checklist';
 import { EventDialog } from '../../components/organiser/events/EventDialog';
 import { StatusCard } from '../../components/organiser/events/StatusCard';
@@ -21,13 +22,14 @@ import { useManagedEvent } from '../../hooks/organiser/useEventBuilder';
 import type { ScreenProps } from '../../navigation/routes/types';
 import { useGo } from '../../navigation/useGo';
 
-export type EventPart = 'classes' | 'start-list' | 'judges' | 'results';
+export type EventPart = 'classes' | 'start-list' | 'judges' | 'desk' | 'results';
 
 const PARTS: Option<EventPart | undefined>[] = [
   { value: undefined, label: 'Set-up' },
   { value: 'classes', label: 'Classes' },
   { value: 'start-list', label: 'Start list' },
   { value: 'judges', label: 'Judges' },
+  { value: 'desk', label: 'Desk' },
   { value: 'results', label: 'Results' },
 ];
 
@@ -41,6 +43,7 @@ function Part({ event, part }: { event: EventWithClasses; part?: EventPart }): R
     );
   }
   if (part !== 'classes' && event.classes.length === 0) return <NeedsClasses />;
+  if (part === 'desk') return <DeskPart event={event} />;
   if (part === 'results') return <ResultsPart event={event} />;
   const notice =
     event.status === 'completed' ? (

@@ -17,9 +17,10 @@ interface JudgeCardProps {
   event: EventWithClasses;
   judge: ListedJudge;
   onEdit: () => void;
+  onReplace: () => void;
 }
 
-export function JudgeCard({ event, judge, onEdit }: JudgeCardProps): ReactNode {
+export function JudgeCard({ event, judge, onEdit, onReplace }: JudgeCardProps): ReactNode {
   const issue = useTabletCode(event.id);
   const [code, setCode] = useState<TabletCode | null>(null);
   const { id, name, email, tablets, assignments } = judge;
@@ -40,6 +41,7 @@ export function JudgeCard({ event, judge, onEdit }: JudgeCardProps): ReactNode {
             </Text>
           )}
         </Column>
+        <IconButton icon="swap-horiz" label={`Replace ${name}`} onPress={onReplace} />
         <IconButton icon="edit" label={`Edit ${name}`} onPress={onEdit} />
       </Row>
       <Card variant="inset" style={{ flexGrow: 1 }}>

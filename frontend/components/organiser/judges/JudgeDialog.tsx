@@ -1,4 +1,3 @@
-import { Email } from '@equestrian/core/api/common';
 import type { EventWithClasses } from '@equestrian/core/api/events';
 import { Assignment, JudgeDetails, type ListedJudge } from '@equestrian/core/api/judges';
 import type { ReactNode } from 'react';
@@ -7,17 +6,13 @@ import * as z from 'zod';
 import { useRemoveJudge, useSaveJudge } from '../../../hooks/organiser/useJudges';
 import { useWriteForm } from '../../../hooks/useWriteForm';
 import { confirm } from '../../../store/confirm';
-import { EMAIL } from '../../auth/fieldKinds';
-import { FormText } from '../../forms/fields';
 import { FormDialog } from '../../forms/FormDialog';
 import { Button } from '../../primitives/Button';
 import { AssignmentPicker } from './AssignmentPicker';
+import { JudgeFields, TypedEmail } from './JudgeFields';
 
 const TypedJudge = JudgeDetails.extend({
-  email: z
-    .string()
-    .transform((typed): string | null => typed.trim() || null)
-    .pipe(Email.nullable()),
+  email: TypedEmail,
   assignments: z.array(Assignment),
 });
 
@@ -63,15 +58,7 @@ export function JudgeDialog({ event, judges, judge, onClose }: JudgeDialogProps)
         )
       }
     >
-      <FormText form={form} name="name" label="Judge's name" icon="person-outline" autoCapitalize="words" />
-      <FormText
-        form={form}
-        name="email"
-        {...EMAIL}
-        label="Email (optional)"
-        autoComplete="off"
-        hint="Sends an invitation to judge on their own device. A tablet code needs no email."
-      />
+      <JudgeFields form={form} />
       <AssignmentPicker
         classes={event.classes}
         others={judges.filter(({ id }) => id !== judge?.id)}

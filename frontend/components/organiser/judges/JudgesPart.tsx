@@ -13,10 +13,13 @@ import { Grid } from '../../primitives/Grid';
 import { Section } from '../../primitives/Section';
 import { JudgeCard } from './JudgeCard';
 import { JudgeDialog } from './JudgeDialog';
+import { ReplaceJudgeDialog } from './ReplaceJudgeDialog';
+import { Tablets } from './Tablets';
 
 export function JudgesPart({ event }: { event: EventWithClasses }): ReactNode {
   const read = useJudges(event.id);
   const [editing, setEditing] = useState<{ judge?: ListedJudge } | null>(null);
+  const [outgoing, setOutgoing] = useState<ListedJudge | null>(null);
   const add: ButtonProps = { label: 'Add judge', icon: 'add', variant: 'filled', onPress: () => setEditing({}) };
 
   function listed(judges: ListedJudge[]): ReactNode {
@@ -37,7 +40,13 @@ export function JudgesPart({ event }: { event: EventWithClasses }): ReactNode {
         )}
         <Grid>
           {judges.map((judge) => (
-            <JudgeCard key={judge.id} event={event} judge={judge} onEdit={() => setEditing({ judge })} />
+            <JudgeCard
+              key={judge.id}
+              event={event}
+              judge={judge}
+              onEdit={() => setEditing({ judge })}
+              onReplace={() => setOutgoing(judge)}
+            />
           ))}
         </Grid>
       </Section>
@@ -47,7 +56,9 @@ export function JudgesPart({ event }: { event: EventWithClasses }): ReactNode {
   return (
     <>
       <Loaded read={read}>{listed}</Loaded>
+      <Tablets event={event} />
       {!!read.data?.length && <LendTabletCard eventId={event.id} />}
+      {outgoing && <ReplaceJudgeDialog eventId={event.id} judge={outgoing} onClose={() => setOutgoing(null)} />}
       {editing && (
         <JudgeDialog event={event} judges={read.data ?? []} judge={editing.judge} onClose={() => setEditing(null)} />
       )}

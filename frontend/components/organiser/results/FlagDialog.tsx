@@ -9,6 +9,7 @@ import { Banner } from '../../feedback/Banner';
 import { Dialog } from '../../feedback/Dialog';
 import { Button } from '../../primitives/Button';
 import { Select } from '../../primitives/Select';
+import { rideLabel } from '../desk/wording';
 import { VersionsTable } from './VersionsTable';
 
 export function flagTitle({ riderName, horseName, bridleNo, position }: Flag): string {
@@ -47,7 +48,7 @@ export function FlagDialog({ flag, rides, zone, isPublished, onClose }: FlagDial
     const confirmLabel = accept ? 'Accept sheet' : 'Decline sheet';
     const question = { title: `${accept ? 'Accept' : 'Decline'} the flagged sheet?`, confirmLabel, danger: !accept };
     if (await confirm({ ...question, message: effects.filter(Boolean).join(' ') })) {
-      settle.send({ accept, entryId: isSpare ? entryId : undefined }, onClose);
+      settle.send({ accept, entryId: isSpare ? entryId : undefined, seen: counted?.id ?? null }, onClose);
     }
   }
 
@@ -65,10 +66,7 @@ export function FlagDialog({ flag, rides, zone, isPublished, onClose }: FlagDial
         <Select
           label="Whose ride was this?"
           hint="If the ride is not listed, add it to the start list first."
-          options={rides.map(({ id, bridleNo, riderName, horseName }) => ({
-            value: id,
-            label: `${riderName} on ${horseName}${bridleNo === null ? '' : `, No. ${bridleNo}`}`,
-          }))}
+          options={rides.map((each) => ({ value: each.id, label: rideLabel(each) }))}
           value={entryId}
           onChange={setChosenId}
         />

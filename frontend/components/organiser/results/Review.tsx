@@ -1,9 +1,11 @@
 import type { ClassResults, ResultRow, ResultsReview } from '@equestrian/core/api/results';
 import { gapsIn, hasAnyResult } from '@equestrian/core/events/publishing';
 import { WIDE_SPREAD } from '@equestrian/core/scoring/panel';
+import { sheetIdOf } from '@equestrian/core/sheets/identity';
 import { plural } from '@equestrian/core/text/plural';
 import { labelledDateTime } from '@equestrian/core/time/zones';
 import type { ReactNode } from 'react';
+import { useGo } from '../../../navigation/useGo';
 import { Banner } from '../../feedback/Banner';
 import { EmptyState } from '../../feedback/EmptyState';
 import { Pill } from '../../primitives/Pill';
@@ -11,6 +13,7 @@ import { Section } from '../../primitives/Section';
 import { Row } from '../../primitives/Stack';
 import { Text } from '../../primitives/Text';
 import { ResultsTable } from '../../results/ResultsTable';
+import { ClassTools } from './ClassTools';
 import { Flags } from './Flags';
 import { PublicationPill } from './PublicationPill';
 
@@ -18,7 +21,8 @@ import { PublicationPill } from './PublicationPill';
 export function Review({ results, review }: { results: ClassResults; review: ResultsReview }): ReactNode {
   const { rows, positions, publication, event } = results;
   const { concerns, changedSincePublished, openFlags } = review;
-  const [lead] = positions;
+  const go = useGo();
+  const [lead = 'C'] = positions;
   const gaps = gapsIn(review);
 
   function concernsAbout({ entryId }: ResultRow): ReactNode {
@@ -69,13 +73,20 @@ export function Review({ results, review }: { results: ClassResults; review: Res
         <EmptyState icon="upload-file" title="No rides in this class" message="Add its rides to the start list." />
       ) : (
         <Section title="Scores and placings">
+          <ClassTools results={results} />
           {concerns.length > 0 && (
             <Text variant="small" colour="muted">
               Check {plural(concerns.length, 'ride')} with the judges. Where they disagree on errors, faults or the
               outcome, the word of {lead} counts.
             </Text>
           )}
-          <ResultsTable results={results} note={concernsAbout} />
+          <ResultsTable
+            results={results}
+            note={concernsAbout}
+            onPressRow={({ entryId, missing }) =>
+              go.to('SheetHistory', { eventId: event.id, sheetId: sheetIdOf(entryId, missing[0] ?? lead) })
+            }
+          />
         </Section>
       )}
     </>
