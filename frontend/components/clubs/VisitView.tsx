@@ -3,7 +3,7 @@ import { clubPath } from '@equestrian/core/sites/addresses';
 import type { BridgeMessage } from '@equestrian/core/sites/bridge';
 import { pathOnServer, placeInClub, readBridgeMessage } from '@equestrian/core/sites/links';
 import type { Visit, VisitEvent } from '@equestrian/core/sites/visit';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { checkConnection } from '../../hooks/useConnection';
 import { useGo } from '../../navigation/useGo';
@@ -14,6 +14,8 @@ import { EmptyState, ErrorState } from '../feedback/EmptyState';
 import { size, space } from '../theme/scales';
 import { useColours } from '../theme/useTheme';
 
+const SPINNER_DELAY = 500;
+
 interface VisitViewProps {
   club: Club;
   visit: Visit;
@@ -23,7 +25,6 @@ interface VisitViewProps {
 /** The site's pages, or what stands in their place. Nothing is shown until a page says that it is signed in. */
 export function VisitView({ club, visit: { phase, pass, jump, problem }, tell }: VisitViewProps): ReactNode {
   const go = useGo();
-  const colours = useColours();
 
   function follow(message: BridgeMessage | null): void {
     if (message?.type === 'page') tell(message);
@@ -78,15 +79,23 @@ export function VisitView({ club, visit: { phase, pass, jump, problem }, tell }:
           />
         </View>
       )}
-      {!isShowing && (
-        <ActivityIndicator
-          aria-label="Opening the site"
-          size="large"
-          color={colours.brand}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!isShowing && <LateSpinner />}
     </View>
+  );
+}
+
+/** Held back, so that a quick opening has no flash of it. */
+function LateSpinner(): ReactNode {
+  const { brand } = useColours();
+  const [isLate, setLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLate(true), SPINNER_DELAY);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isLate && (
+      <ActivityIndicator aria-label="Opening the site" size="large" color={brand} style={StyleSheet.absoluteFill} />
+    )
   );
 }
 
