@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { deskAndTablet } from '../backend/test/support/desk';
-import { instantAt } from '../core/src/time/zones';
 import { button, expectAccessible, field, signIn, words } from './support/app';
 import { chooseFile } from './support/files';
 import { organiserOn, placings } from './support/organiser';
@@ -54,25 +53,18 @@ test('the live desk follows a tablet, and a draft fetches only its own arena', a
 });
 
 test('an arena says how late it is running', async ({ page, baseURL }) => {
-  const { show, theClass, entry, tablet, open } = await openShow(page, baseURL);
-  const today = new Intl.DateTimeFormat('en-CA', { timeZone: 'Australia/Sydney' }).format(new Date());
-  const midnight = instantAt(today, '00:00', 'Australia/Sydney');
-  await show.organiser.patch(show.path, { startDate: today, endDate: today });
-  const form = new FormData();
-  form.set(
-    'file',
-    new Blob([`Class,Rider,Horse,Bridle,Date,Time\nNovice,Mia Tran,Biscuit,1,${today},12:00 am`]),
-    'times.csv',
-  );
-  await show.organiser.post(`${show.path}/entries/import`, form);
-  await tablet.sync(tablet.upload(entry, 7));
-  const late = (Date.now() - midnight.getTime()) / 60_000 - theClass.intervalMin;
-
+  const startTime = new Date(Date.now() - 28 * 60_000).toISOString();
+  const { entries, tablet, open } = await openShow(page, baseURL, { startTime, intervalMin: 8 });
+  await tablet.sync(tablet.upload(entries[0], 7));
   await open('desk');
-  const pace = await words(page, /^(About \d+ min (late|early)|On time)$/).innerText();
-  const shown = Number(/\d+/.exec(pace) ?? 0) * (pace.endsWith('early') ? -1 : 1);
-  expect(Math.abs(shown - late)).toBeLessThan(pace === 'On time' ? 5 : 1);
+  await expect(words(page, /^About 2[01] min late$/)).toBeVisible();
   await expectAccessible(page);
+  await tablet.sync(
+    tablet.upload(entries[1], 7),
+    tablet.upload(entries[2], 7),
+    tablet.upload(entries[3], [7, 7], { status: 'draft' }),
+  );
+  await expect(words(page, 'On time')).toBeVisible();
 });
 
 test('paper sheets are typed one after another from the keyboard alone', async ({ page, baseURL }) => {
@@ -94,6 +86,7 @@ test('paper sheets are typed one after another from the keyboard alone', async (
   await expect(field(organiser.dialog(/^Noah Webb/), 'Movement 1')).toBeFocused();
   await typeLines(page, '6', '6', '6', '6', '6', '', '');
   await organiser.dialog(/^Zoë/).getByRole('radio', { name: 'Percentage only' }).click();
+  await expect(field(page, 'Percentage')).toBeFocused();
   await typeLines(page, '72.5');
   await organiser
     .dialog(/^Angus/)
@@ -179,11 +172,21 @@ test('a correction typed while the sheet changed is refused, and the typing stay
   await field(page, 'Movement 2').fill('8');
   await field(page, 'Reason').fill('Misheard');
   await settle({ accept: true });
-  await expect(page.getByText(/^Accepted by|Accepted by Olive/)).toBeAttached();
+  await expect(page.getByText(/Accepted by Olive/)).toBeAttached();
   await button(page, 'Save sheet').click();
   await expect(words(page, /This sheet changed while you were looking at it/)).toBeVisible();
   await expect(field(page, 'Movement 2')).toHaveValue('8');
   expect((await percents())[0]).toBe(50);
+});
+
+test("a dead tablet's draft is finished at the desk, with its comments", async ({ page, baseURL }) => {
+  const { entry, worded, submit, organiser, open } = await openShow(page, baseURL);
+  await submit(worded(entry, [7, 7, 7, 7], { status: 'draft' }));
+  await open(`sheets/${entry.id}-C`);
+  await button(page, 'Finish the draft').click();
+  await field(page, 'Movement 5').fill('8');
+  await organiser.save('Save sheet');
+  await expect(page.getByRole('table')).toContainText(/72\.000%.*Straight/);
 });
 
 test("a replacement judge carries on from the old tablet's draft", async ({ page, browser, baseURL }) => {
@@ -202,6 +205,7 @@ test("a replacement judge carries on from the old tablet's draft", async ({ page
   await sheetOn(theirs).mark(8, 8, 8);
   await sheetOn(theirs).submit();
   await expectScores(show, theClass, [74]);
+  await theirs.context().close();
 });
 
 test("a revoked tablet's sheets come by its rescue file", async ({ page, browser, baseURL }) => {
@@ -226,6 +230,7 @@ test("a revoked tablet's sheets come by its rescue file", async ({ page, browser
     button(theirs, /^Export sheets/).click(),
   ]);
   const file = await readFile(await download.path());
+  await device.close();
   await expectScores(show, theClass, []);
 
   await organiser.open('Desk');
@@ -248,6 +253,7 @@ test('a wrong coefficient is corrected and the class rescored', async ({ page, b
   await button(page, 'Rescore').click();
   await button(page, 'Correct the test').click();
   await field(page, 'Coefficient of movement 1').fill('3');
+  await field(page, 'Printed maximum').fill('70');
   await button(page, 'Save new edition').click();
 
   await button(page, 'Rescore').click();

@@ -42,6 +42,14 @@ describe('a correction', () => {
     expect((await counted(entry)).content.marks[0]).toEqual({ no: 1, mark: 8, comment: 'Straight' });
   });
 
+  it("of a slip in typing takes the words of the judge's sheet that agrees with it", async () => {
+    const { entry, worded, submit, change, reasons, counted } = await deskAndTablet(origin);
+    await change(entry, { kind: 'type', content: marked(7) });
+    await change(entry, correction(8));
+    expect([await submit(worded(entry, 8)), await reasons()]).toEqual([['saved'], []]);
+    expect((await counted(entry)).content.marks[0]).toEqual({ no: 1, mark: 8, comment: 'Straight' });
+  });
+
   it('is taken from only one of two people who saw the same sheet', async () => {
     const { show, entry, worded, submit, history } = await deskAndTablet(origin);
     await submit(worded(entry, 7));

@@ -69,7 +69,7 @@ describe('the live desk', () => {
       undefined,
     ],
   ])('works out the pace from %s', (_, slots, minutesLate) => {
-    expect(paceOf(slots, 'Australia/Sydney')?.minutesLate).toBe(minutesLate);
+    expect(paceOf(slots)?.minutesLate).toBe(minutesLate);
   });
 
   it('follows a judge who goes back to an earlier ride', () => {

@@ -87,6 +87,29 @@ describe('typing at the desk', () => {
     expect([await percents(), await reasons()]).toEqual([[70, null], []]);
   });
 
+  it.each([
+    [7, ['differs']],
+    [8, []],
+  ])("put right from 7 to 8 meets the judge's %s alike in every order", async (mark, flagged) => {
+    for (const order of orders(['typed', 'retyped', 'judge']).filter(
+      (each) => each.indexOf('typed') < each.indexOf('retyped'),
+    )) {
+      const { desk, tablet, entry, show } = await deskAndTablet(origin);
+      const send = {
+        typed: () => desk.sync(desk.upload(entry, 7, { source: 'typed' })),
+        retyped: () => desk.sync(desk.upload(entry, 8, { source: 'typed', revision: 2, amendmentReason: 'Typo' })),
+        judge: () => tablet.sync(tablet.upload(entry, mark)),
+      };
+      for (const step of order) await send[step]();
+      // A 7 that met the judge's 8 before it was put right has already been flagged.
+      const metTooSoon = mark === 8 && order.at(-1) !== 'judge';
+      expect([order, (await show.flags()).map(({ reason }) => reason)]).toEqual([
+        order,
+        metTooSoon ? ['differs'] : flagged,
+      ]);
+    }
+  });
+
   it('takes a percentage in a class with no test or judge, which only the desk downloads', async () => {
     const { show, tablet } = await deskAndTablet(origin);
     const freestyle = await show.addClass();

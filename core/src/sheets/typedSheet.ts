@@ -41,14 +41,14 @@ function percentIn(typed: string): number {
 }
 
 const faultsOn = (test: DressageTest, { technicalPenalty }: SheetContent): string =>
-  String(Math.ceil(toThousandths(technicalPenalty) / toThousandths(test.technicalStep)));
+  String(Math.ceil(toThousandths(technicalPenalty) / toThousandths(test.technicalStep)) || '');
 
 export function fieldsOf(test: DressageTest | null, content = blankSheet()): SheetFields {
   return {
     as: test && content.typedPercent === undefined ? 'marks' : 'percent',
     marks: (test?.movements ?? []).map(({ no }) => String(rowOf(content, no).mark ?? '')),
-    errors: String(content.errors),
-    faults: test ? faultsOn(test, content) : '0',
+    errors: String(content.errors || ''),
+    faults: test ? faultsOn(test, content) : '',
     percent: String(content.typedPercent ?? ''),
     outcome: content.outcome,
     reason: '',

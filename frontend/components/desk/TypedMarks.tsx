@@ -4,37 +4,62 @@ import { scoreSheet } from '@equestrian/core/scoring/score';
 import { OUTCOME_LABELS } from '@equestrian/core/scoring/vocabulary';
 import { formatPenalty, formatPercent } from '@equestrian/core/scoring/wording';
 import { contentIn, markIn, type SheetFields, type TypedSheet } from '@equestrian/core/sheets/typedSheet';
-import type { ReactNode } from 'react';
-import { useWatch, type Path } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import type { WriteForm } from '../../hooks/useWriteForm';
 import { FieldRow } from '../forms/FieldRow';
-import { FormText } from '../forms/fields';
 import { Grid } from '../primitives/Grid';
 import { Column } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { TextField, type TextFieldProps } from '../primitives/TextField';
 
 interface Typing {
   form: WriteForm<SheetFields, TypedSheet>;
   test: DressageTest;
 }
 
-const FIGURE: TextInputProps = {
-  inputMode: 'decimal',
-  autoComplete: 'off',
-  returnKeyType: 'next',
-  selectTextOnFocus: true,
-  blurOnSubmit: false,
-};
+interface FigureProps extends Pick<Typing, 'form'>, TextFieldProps {
+  name: `marks.${number}` | 'errors' | 'faults';
+  onMount: (input: TextInput | null) => void;
+}
+
+function Figure({ form, name, onMount, ...field }: FigureProps): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+  return (
+    <TextField
+      inputMode="decimal"
+      autoComplete="off"
+      returnKeyType="next"
+      blurOnSubmit={false}
+      // A browser selects a moment after focusing, which would swallow the first digit of a quick typist.
+      selectTextOnFocus={value !== ''}
+      {...field}
+      ref={(input) => {
+        ref(input);
+        onMount(input);
+      }}
+      value={value}
+      onChangeText={onChange}
+      // Shows "65" as the 6.5 that it was taken for.
+      onBlur={() => name.startsWith('marks') && markIn(value) && onChange(String(markIn(value)))}
+      error={fieldState.error?.message}
+    />
+  );
+}
 
 export function TypedMarks({ form, test, onFinish }: Typing & { onFinish: () => void }): ReactNode {
   const { movements, technicalStep, technicalUnit } = test;
-  function leave(index: number): void {
-    const mark = markIn(form.getValues(`marks.${index}`));
-    // Shows "65" as the 6.5 that it was taken for.
-    if (mark) form.setValue(`marks.${index}`, String(mark));
-  }
-  const after = (index: number): Path<SheetFields> => (index + 1 < movements.length ? `marks.${index + 1}` : 'errors');
+  // The form's own setFocus waits for a timer, and the next keys would land in the field just left.
+  const [inputs] = useState(() => new Map<number, TextInput | null>());
+  const inTurn = (index: number): Pick<FigureProps, 'form' | 'onMount' | 'onSubmitEditing'> => ({
+    form,
+    onMount: (input) => void inputs.set(index, input),
+    onSubmitEditing: () => inputs.get(index + 1)?.focus(),
+  });
   return (
     <>
       <Text variant="small" colour="muted">
@@ -42,35 +67,23 @@ export function TypedMarks({ form, test, onFinish }: Typing & { onFinish: () => 
       </Text>
       <Grid minWidth={76}>
         {movements.map(({ no, coefficient, collective }, index) => (
-          <FormText
+          <Figure
             key={no}
-            form={form}
             name={`marks.${index}`}
             label={`${no}${collective ? ' coll.' : ''}${coefficient > 1 ? ` ×${coefficient}` : ''}`}
             aria-label={`Movement ${no}`}
-            {...FIGURE}
-            autoFocus={index === 0}
-            onSubmitEditing={() => {
-              leave(index);
-              form.setFocus(after(index));
-            }}
+            {...inTurn(index)}
           />
         ))}
       </Grid>
       <FieldRow minWidth={140}>
-        <FormText
-          form={form}
-          name="errors"
-          label="Errors of course"
-          {...FIGURE}
-          onSubmitEditing={() => form.setFocus('faults')}
-        />
-        <FormText
-          form={form}
+        <Figure name="errors" label="Errors of course" placeholder="0" hint="How many" {...inTurn(movements.length)} />
+        <Figure
           name="faults"
           label="Technical faults"
-          hint={`${formatPenalty(technicalStep, technicalUnit)} each`}
-          {...FIGURE}
+          placeholder="0"
+          hint={`How many, at ${formatPenalty(technicalStep, technicalUnit)} each`}
+          {...inTurn(movements.length + 1)}
           onSubmitEditing={onFinish}
         />
       </FieldRow>

@@ -2,7 +2,7 @@ import type { SheetContent } from '@equestrian/core/api/sheets';
 import type { DressageTest } from '@equestrian/core/api/tests';
 import { OUTCOME_LABELS, OUTCOMES } from '@equestrian/core/scoring/vocabulary';
 import { fieldsOf, typedSheetSchema, type TypedSheet } from '@equestrian/core/sheets/typedSheet';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Write } from '../../hooks/useWrite';
 import { useWriteForm } from '../../hooks/useWriteForm';
@@ -41,6 +41,12 @@ export function TypedSheetDialog({ title, write, onDone, onClose, ...props }: Ty
   });
   const [as, outcome] = useWatch({ control: form.control, name: ['as', 'outcome'] });
   const finish = (): void => (asksReason ? form.setFocus('reason') : form.submit());
+  const { setFocus } = form;
+  // After a moment, because a dialog that this one replaces hands the focus back to its opener as it closes.
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus(as === 'marks' ? 'marks.0' : 'percent'));
+    return () => clearTimeout(timer);
+  }, [as, setFocus]);
   const marked = as === 'marks' ? test : null;
   return (
     <FormDialog
@@ -60,8 +66,7 @@ export function TypedSheetDialog({ title, write, onDone, onClose, ...props }: Ty
           label="Percentage"
           hint="This judge's final figure, with any penalties already taken off."
           inputMode="decimal"
-          autoFocus
-          selectTextOnFocus
+          selectTextOnFocus={initial?.typedPercent !== undefined}
           blurOnSubmit={false}
           onSubmitEditing={finish}
         />

@@ -1,5 +1,6 @@
 import type { SheetHistory } from '@equestrian/core/api/sheetHistory';
 import { sheetIdOf } from '@equestrian/core/sheets/identity';
+import { VERSION_SOURCES } from '@equestrian/core/sheets/sources';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -26,8 +27,8 @@ export function SheetHistoryScreen({ params: { eventId, sheetId } }: ScreenProps
     const { entryId, classId, position, positions, versions, countedId, draft, timezone } = sheet;
     const counted = versions.find(({ id }) => id === countedId);
     const present = counted ? (
-      <Section title="The sheet">
-        <VersionsTable zone={timezone} versions={[{ ...counted, title: 'Counts now' }]} />
+      <Section title="The sheet that counts">
+        <VersionsTable zone={timezone} versions={[{ ...counted, title: VERSION_SOURCES[counted.source] }]} />
       </Section>
     ) : (
       <EmptyState

@@ -21,7 +21,7 @@ export async function readArena(
   arena: string,
 ): Promise<LiveArena> {
   const { db } = context;
-  const event = await managedEvent(db, account, eventId);
+  await managedEvent(db, account, eventId);
   const held = await db
     .select()
     .from(classes)
@@ -65,6 +65,6 @@ export async function readArena(
     })),
     judges: judges.sort((a, b) => seatOf(a) - seatOf(b) || a.name.localeCompare(b.name)),
     passedOver: judges.flatMap(({ id }) => passedOverIn(byJudge.get(id) ?? [])),
-    pace: paceOf(slots, event.timezone),
+    pace: paceOf(slots),
   };
 }

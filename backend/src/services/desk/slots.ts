@@ -3,6 +3,7 @@ import { groupBy } from '@equestrian/core/lists/groupBy';
 import { panelOf } from '@equestrian/core/scoring/collate';
 import { outcomeOf } from '@equestrian/core/scoring/score';
 import { sheetIdOf } from '@equestrian/core/sheets/identity';
+import { later, MINUTE } from '@equestrian/core/time/durations';
 import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../database/queries';
 import { entries } from '../../database/schema/entries';
@@ -71,7 +72,7 @@ export async function slotsIn(
     const panel = panelOf([...judgeIds.keys()], counted.filter(here));
     const movements = tests.get(theClass.testId ?? '')?.movements.length ?? 0;
     const ofClass = { className: theClass.name, intervalMin: theClass.intervalMin, movements };
-    return (rides.get(theClass.id) ?? []).flatMap((ride) =>
+    return (rides.get(theClass.id) ?? []).flatMap((ride, order) =>
       panel.map((at): Slot => {
         const id = sheetIdOf(ride.id, at);
         const state = stateOf(id, sheetIdOf(ride.id, panel[0] ?? at));
@@ -79,6 +80,8 @@ export async function slotsIn(
           ...ride,
           ...ofClass,
           ...progressOf(id),
+          startTime:
+            ride.startTime ?? later(new Date(theClass.startTime), order * theClass.intervalMin * MINUTE).toISOString(),
           sheetId: id,
           position: at,
           judgeId: judgeIds.get(at) ?? null,

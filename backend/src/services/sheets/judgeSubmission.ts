@@ -5,7 +5,7 @@ import { isWordless } from '@equestrian/core/sheets/sources';
 import { flagReasonFor, type Standing } from './flagReason';
 import type { PlacedUpload } from './placeUpload';
 import type { KnownVersion, SyncFacts } from './syncFacts';
-import { hashed, onlyAddsWords, type NewVersion } from './versions';
+import { hashed, onlyAddsWords, originOf, type NewVersion } from './versions';
 
 /** `version` is absent for a repeat. */
 export type Verdict = Pick<SyncResult, 'result' | 'message'> & { version?: NewVersion; isDraft?: boolean };
@@ -39,15 +39,25 @@ function retypes(arrival: KnownVersion, earlier: KnownVersion): boolean {
   return bothTyped && isLater && !!arrival.reason;
 }
 
-/** The relayed or typed version that a judge's own sheet brings the words for. An original is not its amendment. */
+/** Typing that its desk has since put right says nothing about anyone else's marks. */
+function standingHistory(arrival: KnownVersion, history: KnownVersion[]): KnownVersion[] {
+  const isOwn = ({ deviceId }: KnownVersion): boolean => arrival.source === 'typed' && deviceId === arrival.deviceId;
+  return history.filter((each) => isOwn(each) || !history.some((later) => !later.flagReason && retypes(later, each)));
+}
+
+const hasWordsFor = (version: KnownVersion, history: KnownVersion[]): boolean =>
+  history.some((each) => onlyAddsWords(each) && each.originId === originOf(version));
+
+/**
+ * The version that a judge's own sheet brings the words for: the same marks, relayed or typed, or corrected from such.
+ * An original does not stand in for its relayed amendment.
+ */
 function awaitingWords(arrival: KnownVersion, history: KnownVersion[]): KnownVersion | undefined {
-  return history.findLast(
-    ({ id, source, marksHash, reason }) =>
-      isWordless(source) &&
-      marksHash === arrival.marksHash &&
-      !(source === 'relayed' && reason && !arrival.reason) &&
-      !history.some((each) => onlyAddsWords(each) && each.originId === id),
-  );
+  return history.findLast((version) => {
+    const origin = history.find(({ id }) => id === originOf(version));
+    if (!origin || !isWordless(origin.source) || version.marksHash !== arrival.marksHash) return false;
+    return !(origin.source === 'relayed' && origin.reason && !arrival.reason) && !hasWordsFor(origin, history);
+  });
 }
 
 function earlierCopy(arrival: KnownVersion, history: KnownVersion[]): KnownVersion | undefined {
@@ -59,7 +69,7 @@ function earlierCopy(arrival: KnownVersion, history: KnownVersion[]): KnownVersi
 }
 
 function standingFor(arrival: KnownVersion, history: KnownVersion[], counted?: KnownVersion): Standing {
-  if (counted) return retypes(arrival, counted) ? 'open' : 'counted';
+  if (counted) return retypes(arrival, counted) && !hasWordsFor(counted, history) ? 'open' : 'counted';
   return history.some(({ source }) => source === 'voided') ? 'voided' : 'open';
 }
 
@@ -71,15 +81,16 @@ export function judgeSubmission(
 ): Verdict {
   const arrival = { ...versionOf(placed), ...sender };
   const { sheetId } = arrival;
-  const history = facts.versions.get(sheetId) ?? [];
+  const stored = facts.versions.get(sheetId) ?? [];
+  const history = standingHistory(arrival, stored);
   const earlier = earlierCopy(arrival, history);
   if (earlier) return answerFor(earlier);
 
-  const origin = arrival.source === 'judge' ? awaitingWords(arrival, history) : undefined;
-  const version: NewVersion = origin
-    ? { ...arrival, originId: origin.id, flagReason: origin.flagReason }
+  const wordless = arrival.source === 'judge' ? awaitingWords(arrival, history) : undefined;
+  const version: NewVersion = wordless
+    ? { ...arrival, originId: originOf(wordless), flagReason: wordless.flagReason }
     : { ...arrival, flagReason: flagReasonFor(placed, standingFor(arrival, history, facts.counted.get(sheetId))) };
-  facts.versions.set(sheetId, [...history, version]);
-  if (!origin && !version.flagReason) facts.counted.set(sheetId, version);
+  facts.versions.set(sheetId, [...stored, version]);
+  if (!wordless && !version.flagReason) facts.counted.set(sheetId, version);
   return { ...answerFor(version), version };
 }

@@ -20,12 +20,14 @@ export function hashed(content: SheetContent): Pick<VersionRow, 'content' | 'con
 export const onlyAddsWords = ({ source, originId }: Pick<NewVersion, 'source' | 'originId'>): boolean =>
   source === 'judge' && !!originId;
 
+export const originOf = ({ id, originId }: Pick<NewVersion, 'id' | 'originId'>): string => originId ?? id;
+
 /** The next version made from this one by the organiser. */
 export function descendant(
   parent: VersionRow,
   change: Pick<VersionRow, 'source' | 'addedBy' | 'reason'> & Partial<NewVersion>,
 ): NewVersion {
-  const originId = parent.originId ?? parent.id;
+  const originId = originOf(parent);
   return { ...parent, id: randomUUID(), originId, flagReason: null, receivedAt: undefined, ...change };
 }
 
@@ -34,14 +36,14 @@ export function descendant(
  * own sheet once it is here, and its signature unless the marks have since been corrected.
  */
 export async function withJudgesWords({ db }: Context, versions: VersionRow[]): Promise<VersionRow[]> {
-  const origins = versions.map(({ id, originId }) => originId ?? id);
+  const origins = versions.map(originOf);
   const worded = await db
     .select()
     .from(sheetVersions)
     .where(and(isAnyOf(sheetVersions.originId, origins), eq(sheetVersions.source, 'judge')));
   const byOrigin = new Map(worded.map((version) => [version.originId, version]));
   return versions.map((version) => {
-    const own = byOrigin.get(version.originId ?? version.id);
+    const own = byOrigin.get(originOf(version));
     if (!own) return version;
     const signatureId = own.marksHash === version.marksHash ? own.signatureId : null;
     return { ...version, content: withWordsOf(version.content, own.content), judgeId: own.judgeId, signatureId };

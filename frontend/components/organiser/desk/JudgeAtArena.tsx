@@ -19,7 +19,7 @@ export function JudgeAtArena({ judge, now, zone }: { judge: JudgeAtWork; now: st
     if (!lastContact) return { label: 'Signed in, not downloaded', icon: 'cloud-download', tone: 'warning' };
     const label = `Last contact ${howLongAgo(lastContact, now, zone)}`;
     if (minutesBetween(lastContact, now) < QUIET_AFTER) return { label, icon: 'wifi', tone: 'success' };
-    return { label, icon: 'wifi-off', tone: current ? 'warning' : 'neutral' };
+    return { label, icon: 'history', tone: current ? 'warning' : 'neutral' };
   }
 
   const isMarking = !!current?.marked;

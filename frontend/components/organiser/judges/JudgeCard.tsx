@@ -41,7 +41,6 @@ export function JudgeCard({ event, judge, onEdit, onReplace }: JudgeCardProps): 
             </Text>
           )}
         </Column>
-        <IconButton icon="swap-horiz" label={`Replace ${name}`} onPress={onReplace} />
         <IconButton icon="edit" label={`Edit ${name}`} onPress={onEdit} />
       </Row>
       <Card variant="inset" style={{ flexGrow: 1 }}>
@@ -58,16 +57,19 @@ export function JudgeCard({ event, judge, onEdit, onReplace }: JudgeCardProps): 
         ) : (
           <Pill label="No tablet yet" icon="tablet-mac" />
         )}
-        <Button
-          label="Tablet code"
-          aria-label={`Tablet code for ${name}`}
-          icon="pin"
-          variant="tinted"
-          size="small"
-          busy={issue.busy}
-          disabled={issue.disabled}
-          onPress={() => issue.send(id, setCode)}
-        />
+        <Row gap="xs">
+          <Button label="Replace" aria-label={`Replace ${name}`} variant="plain" size="small" onPress={onReplace} />
+          <Button
+            label="Tablet code"
+            aria-label={`Tablet code for ${name}`}
+            icon="pin"
+            variant="tinted"
+            size="small"
+            busy={issue.busy}
+            disabled={issue.disabled}
+            onPress={() => issue.send(id, setCode)}
+          />
+        </Row>
       </Row>
       {code && <TabletCodeDialog {...code} judgeName={name} zone={event.timezone} onClose={() => setCode(null)} />}
     </Card>
