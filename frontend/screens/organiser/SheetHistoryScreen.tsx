@@ -28,7 +28,16 @@ export function SheetHistoryScreen({ params: { eventId, sheetId } }: ScreenProps
     const counted = versions.find(({ id }) => id === countedId);
     const present = counted ? (
       <Section title="The sheet that counts">
-        <VersionsTable zone={timezone} versions={[{ ...counted, title: VERSION_SOURCES[counted.source] }]} />
+        <VersionsTable
+          zone={timezone}
+          versions={[
+            {
+              ...counted,
+              title: VERSION_SOURCES[counted.source],
+              judgeName: counted.judgeName && `Judged by ${counted.judgeName}`,
+            },
+          ]}
+        />
       </Section>
     ) : (
       <EmptyState
