@@ -8,7 +8,7 @@ const onPlatform = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: { '^@equestrian/core/(.*)$': '<rootDir>/../core/src/$1' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@noble|@shopify|standard-navigation|'),
+    pattern.replace('(?!(', '(?!(@noble|@scure|qr/|@shopify|standard-navigation|'),
   ),
 });
 
