@@ -81,6 +81,21 @@ describe('moving marks', () => {
     expect(app.actions.move(ride(1), sheetId(0))).toMatch(/submitted/);
   });
 
+  it('finishes a move, with no signal, once the other sheet can be read', async () => {
+    const { rig, actions } = await downloaded();
+    actions.edit(ride(0), marked(7));
+    actions.edit(ride(1), marked(5, 5));
+    await settle();
+    rig.disk.announces = false;
+    rig.fails = (_operation, key) => key === sheetKey(ride(1));
+    actions.move(ride(0), sheetId(1));
+    await settle();
+    const { store } = await rig.launch();
+    rig.fails = (operation) => operation === 'replace';
+    await rig.clock.advance(3000);
+    expect(store.sheet(ride(1))?.content).toEqual(marked(7));
+  });
+
   it.each([0, 1])('finishes a swap after a kill that stored only side %i', async (storedSide) => {
     const { rig, actions } = await downloaded();
     actions.edit(ride(0), marked(7));

@@ -121,6 +121,20 @@ describe('two tabs on one sheet', () => {
     expect(second.store.sheet(ride(0))).toMatchObject({ content: marked(7), setAside: [] });
   });
 
+  it("reads the other's submission again when the first try fails", async () => {
+    const first = await downloaded();
+    const { rig } = first;
+    const second = await rig.launch();
+    first.actions.edit(ride(0), marked(7));
+    await settle();
+    rig.online = false;
+    rig.fails = (operation) => operation === 'read';
+    await submit(first, ride(0));
+    rig.fails = () => false;
+    await rig.clock.advance(3000);
+    expect(second.store.sheet(ride(0))).toMatchObject({ status: 'waiting', content: marked(7, 7, 7) });
+  });
+
   async function outOfTouch() {
     const first = await downloaded();
     first.rig.disk.announces = false;

@@ -146,8 +146,8 @@ export class SheetStore {
     const keys = await this.device.storage.keys().catch(() => null);
     if (keys) await this.read(keys);
     else this.rereadSoon();
+    if (keys) finishMoves(this);
     if (this.storageState.phase !== 'ready') {
-      if (keys) finishMoves(this);
       this.folderList = null;
       this.updateState(keys ? 'ready' : 'failed');
       this.listeners.tellAll();
@@ -156,9 +156,9 @@ export class SheetStore {
   }
 
   private async read(keys: readonly string[]): Promise<void> {
-    await Promise.all([this.records.read(keys), this.signers.read(keys), this.downloads.read(keys)]);
-    const failedReads = [...this.records.unreadable.values(), ...this.signers.unreadable.values()].includes(null);
-    if (failedReads || this.downloads.unreadable.size > 0) this.rereadSoon();
+    const reads = await Promise.all([this.records.read(keys), this.signers.read(keys), this.downloads.read(keys)]);
+    // A sheet already in memory counts too: the read may have been of another tab's submission.
+    if (reads.includes(false) || this.downloads.unreadable.size > 0) this.rereadSoon();
   }
 
   private rereadSoon(): void {

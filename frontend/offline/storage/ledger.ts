@@ -74,10 +74,11 @@ export class Ledger<Value> {
     return this.unsaved.size === 0;
   }
 
-  /** Takes in what storage holds under those of `keys` that are this ledger's. */
-  async read(keys: readonly string[]): Promise<void> {
+  /** Takes in what storage holds under those of `keys` that are this ledger's, and says whether it could read them all. */
+  async read(keys: readonly string[]): Promise<boolean> {
     const own = keys.filter((key) => key.startsWith(this.rules.prefix));
-    await this.inTurn(() => Promise.all(own.map((key) => this.takeIn(key).catch(() => undefined))));
+    const reads = await this.inTurn(() => Promise.allSettled(own.map((key) => this.takeIn(key))));
+    return reads.every(({ status }) => status === 'fulfilled');
   }
 
   /** Removes a value, unless this tab or another has changed it since it was `value`. */
