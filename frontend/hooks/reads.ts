@@ -46,7 +46,8 @@ function worthKeeping(client: QueryClient): SavedRead[] {
   return queries
     .map((read): SavedRead => ({
       ...read,
-      state: { ...read.state, status: 'success', error: null, fetchFailureReason: null },
+      // However recent, it is asked for again when the app next opens.
+      state: { ...read.state, isInvalidated: true, status: 'success', error: null, fetchFailureReason: null },
     }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((read) => {

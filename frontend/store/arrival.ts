@@ -16,10 +16,14 @@ export interface Arrival {
 
 export const useArrival = create<{ arrival: Arrival | null }>(() => ({ arrival: null }));
 
-const arrive = (token: string | null, path: string): void => useArrival.setState({ arrival: { token, path } });
-
 let lastPath = '/';
 let linkAfterSignOut = '/';
+
+function arrive(token: string | null, path: string): void {
+  // A 401 can come before the first screen has opened.
+  lastPath = path;
+  useArrival.setState({ arrival: { token, path } });
+}
 
 /** Notes the open screen, to come back to if the session expires. */
 export function notePath(path: string): void {
@@ -49,7 +53,7 @@ async function afterSignOut(expired: boolean): Promise<void> {
   dismissToast();
   chooseRole(null);
   arrive(null, linkAfterSignOut);
-  lastPath = linkAfterSignOut = '/';
+  linkAfterSignOut = '/';
   await Promise.all([readCache.erase(), erasePrivateFiles(), expired && rememberLink(returnTo)]);
 }
 

@@ -28,6 +28,13 @@ it('keeps an answer that could not be refreshed', async () => {
   expect((await reopenedAs(ACCOUNT)).getQueryData(['results'])).toBe('placings');
 });
 
+it('asks again on the next opening, however recent the answer', async () => {
+  await reopenedAs(ACCOUNT);
+  expect(await reads.fetchQuery({ queryKey: ['results'], queryFn: () => 'new placings', staleTime: Infinity })).toBe(
+    'new placings',
+  );
+});
+
 it('forgets results that were withdrawn, even if the signal then drops', async () => {
   await failRefresh(new Refusal(404, { code: 'not-found', message: 'Not published.' }));
   await failRefresh(new Unreachable());
