@@ -1,5 +1,8 @@
 import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { build } from 'esbuild';
+import { FONT_FILES } from '../backend/src/documents/pdf/fonts';
+import { FONTS_FOLDER } from '../backend/src/paths';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: Record<string, string> };
 
@@ -18,3 +21,6 @@ await build({
 
 rmSync('dist/migrations', { recursive: true, force: true });
 cpSync('backend/migrations', 'dist/migrations', { recursive: true });
+
+for (const file of [...Object.values(FONT_FILES), 'LICENSE_FONT'])
+  cpSync(join(FONTS_FOLDER, file), join('dist/fonts', file));

@@ -9,3 +9,4 @@ function locate(bundled: string, inSource: string): string {
 
 export const MIGRATIONS_FOLDER = locate('./migrations', '../migrations');
 export const WEB_APP_FOLDER = locate('./web', '../../dist/web');
+export const FONTS_FOLDER = locate('./fonts', '../../node_modules/@expo-google-fonts/noto-sans');

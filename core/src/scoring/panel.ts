@@ -38,8 +38,13 @@ interface ExactJudgeScore extends JudgeScore {
   collectives: number | null;
 }
 
-const ownOutcome = ({ test, content }: PanelSheet): Outcome => (test ? outcomeOf(test, content) : content.outcome);
+export const ownOutcome = ({ test, content }: PanelSheet): Outcome =>
+  test ? outcomeOf(test, content) : content.outcome;
 const isTyped = ({ content }: PanelSheet): boolean => content.typedPercent !== undefined;
+
+/** The sheet whose errors and faults count. A typed percentage has its own taken off and does not say what they were. */
+export const penalisingSheet = <Sheet extends PanelSheet>(sheet: Sheet, lead: Sheet): Sheet =>
+  isTyped(lead) ? sheet : lead;
 
 function scorePosition(sheet: PanelSheet, lead: PanelSheet): ExactJudgeScore {
   const { position, test, content } = sheet;
@@ -49,8 +54,7 @@ function scorePosition(sheet: PanelSheet, lead: PanelSheet): ExactJudgeScore {
     const exact = percent === null ? null : fraction(toThousandths(percent));
     return { position, total: null, percent, exact, collectives: null };
   }
-  // A typed percentage has its penalties already taken off and does not say what they were.
-  const { errors, technicalPenalty } = (isTyped(lead) ? sheet : lead).content;
+  const { errors, technicalPenalty } = penalisingSheet(sheet, lead).content;
   const score = scoreSheet(test, { marks: content.marks, errors, technicalPenalty, outcome });
   const total = score.percent === null ? null : score.total;
   return { position, total, percent: score.percent, exact: score.exactPercent, collectives: score.collectives };

@@ -2,6 +2,10 @@ import type { PenaltyRules } from '../api/tests';
 import { plural } from '../text/plural';
 import type { PenaltyUnit } from './vocabulary';
 
+export const PENALTY_NAMES = { error: 'Error of course', fault: 'Technical fault' };
+
+export const TIE_RULES = { collectives: 'Tie split on collectives', median: 'Tie split on the median judge' };
+
 export const formatPercent = (percent: number): string => `${percent.toFixed(3)}%`;
 
 export function formatPenalty(amount: number, unit: PenaltyUnit): string {

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { saveToDevice } from '../../hooks/saveToDevice';
 import { usePdf } from '../../hooks/usePdf';
 import { PdfView } from '../../platform/PdfView';
-import { saveFile } from '../../platform/saveFile';
-import { showToast } from '../../store/toast';
 import { EmptyState, ErrorState } from '../feedback/EmptyState';
 import { Skeleton } from '../feedback/Skeleton';
 import { Page } from '../layout/Page';
@@ -15,13 +14,6 @@ import { useColours } from '../theme/useTheme';
 
 const ZOOM = { least: 1, most: 3, step: 0.5 };
 const EDGE_TO_EDGE = { flex: 1, marginHorizontal: -space.gutter, marginTop: -space.lg };
-
-function save(title: string, content: Uint8Array<ArrayBuffer>): void {
-  saveFile({ name: `${title.replace(/\.pdf$/i, '')}.pdf`, type: 'application/pdf', content }).then(
-    (outcome) => outcome === 'saved' && showToast('Saved to your device.'),
-    () => showToast('That could not be saved. Check that the device has room, or choose another folder.', 'error'),
-  );
-}
 
 /** One of our own PDFs, fetched with the session. */
 export function DocumentViewer({ path, title }: { path: string; title: string }): ReactNode {
@@ -47,7 +39,13 @@ export function DocumentViewer({ path, title }: { path: string; title: string })
           onPress={() => setZoom(zoom + ZOOM.step)}
         />
       </Row>
-      <Button label="Save to device" icon="download" onPress={() => save(title, bytes)} />
+      <Button
+        label="Save to device"
+        icon="download"
+        onPress={() =>
+          saveToDevice({ name: `${title.replace(/\.pdf$/i, '')}.pdf`, type: 'application/pdf', content: bytes })
+        }
+      />
     </>
   );
   return (

@@ -1,12 +1,10 @@
 import type { ResultRow } from '@equestrian/core/api/results';
 import { OUTCOME_LABELS } from '@equestrian/core/scoring/vocabulary';
-import { formatPercent } from '@equestrian/core/scoring/wording';
+import { formatPercent, TIE_RULES } from '@equestrian/core/scoring/wording';
 import type { ReactNode } from 'react';
 import { Pill } from '../primitives/Pill';
 import { Text } from '../primitives/Text';
 import type { TextVariant } from '../theme/typography';
-
-const TIE_RULES = { collectives: 'Tie split on collectives', median: 'Tie split on the median judge' };
 
 /** A ride's percentage, or why it has none. */
 export function Score({ row, variant = 'strong' }: { row: ResultRow; variant?: TextVariant }): ReactNode {

@@ -1,3 +1,4 @@
+import { PENALTY_NAMES } from '@equestrian/core/scoring/wording';
 import { penaltiesOn } from '@equestrian/core/sheets/edits';
 import { takeBack } from '@equestrian/core/sheets/pencilling';
 import type { ReactNode } from 'react';
@@ -6,8 +7,6 @@ import { useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
 import { Button } from '../primitives/Button';
 import { Pill } from '../primitives/Pill';
 import { Row } from '../primitives/Stack';
-
-export const PENALTY_NAMES = { error: 'Error of course', fault: 'Technical fault' };
 
 /** The errors and faults at one movement, or with null those that name none. A tap takes one back. */
 export function PenaltyChips({ no, style }: { no: number | null; style?: StyleProp<ViewStyle> }): ReactNode {

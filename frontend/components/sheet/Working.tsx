@@ -23,7 +23,7 @@ export function Working({ isReview = false }: { isReview?: boolean }): ReactNode
       {lines.map(
         (label, index) =>
           index % 2 === 0 && (
-            <Line key={index} label={label} figure={lines[index + 1]} isLast={index === lines.length - 2} />
+            <WorkingRow key={index} label={label} figure={lines[index + 1]} isLast={index === lines.length - 2} />
           ),
       )}
       <PenaltyChips no={null} />
@@ -31,7 +31,7 @@ export function Working({ isReview = false }: { isReview?: boolean }): ReactNode
   );
 }
 
-function Line({ label, figure, isLast }: { label: string; figure?: string; isLast: boolean }): ReactNode {
+export function WorkingRow({ label, figure, isLast }: { label: string; figure?: string; isLast: boolean }): ReactNode {
   return (
     <Row justify="space-between">
       <Text variant={isLast ? 'heading' : 'small'}>{label}</Text>

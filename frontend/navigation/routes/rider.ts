@@ -7,6 +7,7 @@ import { EventScreen } from '../../screens/rider/EventScreen';
 import { EventsScreen } from '../../screens/rider/EventsScreen';
 import { HomeScreen } from '../../screens/rider/HomeScreen';
 import { ResultsScreen } from '../../screens/rider/ResultsScreen';
+import { ScoreSheetScreen } from '../../screens/rider/ScoreSheetScreen';
 import type { Routes } from './types';
 
 export interface RiderParams {
@@ -15,6 +16,7 @@ export interface RiderParams {
   Entries: { show?: string } | undefined;
   Event: { id: string };
   Entry: { id: string };
+  ScoreSheet: { id: string };
   Results: { classId: string };
   Clubs: undefined;
   /** `path` is inside the site, such as /news. */
@@ -33,6 +35,7 @@ export const riderRoutes: Routes<RiderParams> = {
   },
   Event: { path: 'event/:id', title: 'Event', component: EventScreen, under: 'Events' },
   Entry: { path: 'entry/:id', title: 'Entry', component: EntryScreen, under: 'Entries' },
+  ScoreSheet: { path: 'entry/:id/sheet', title: 'Score sheet', component: ScoreSheetScreen, under: 'Entries' },
   Results: { path: 'results/:classId', title: 'Results', component: ResultsScreen },
   Clubs: { path: 'clubs', title: 'Clubs', component: ClubsScreen, tab: { label: 'Clubs', icon: 'groups' } },
   ClubSite: { path: 'clubs/:slug', title: 'Club site', component: ClubSiteScreen, under: 'Clubs', fullScreen: true },

@@ -7,6 +7,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Page } from '../../components/layout/Page';
+import { Button } from '../../components/primitives/Button';
 import { Card } from '../../components/primitives/Card';
 import { Fact } from '../../components/primitives/Fact';
 import { List, ListRow } from '../../components/primitives/ListRow';
@@ -84,6 +85,13 @@ function EntryDetails({ entry }: { entry: OwnEntry }): ReactNode {
           action={{ label: 'See placings', onPress: () => go.to('Results', { classId: entry.classId }) }}
         >
           <ResultCard result={result} />
+          {result.judges.length > 0 && (
+            <Button
+              label="See your score sheet"
+              icon="description"
+              onPress={() => go.to('ScoreSheet', { id: entry.id })}
+            />
+          )}
         </Section>
       ) : (
         entry.status === 'confirmed' && (

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts';
 import { deskRoutes } from './desk';
+import { documentRoutes } from './documents';
 import { entryRoutes } from './entries';
 import { eventRoutes } from './events';
 import { importRoutes } from './imports';
@@ -18,6 +19,7 @@ import { testRoutes } from './tests';
 export const API_ROUTES = [
   accountRoutes,
   deskRoutes,
+  documentRoutes,
   entryRoutes,
   eventRoutes,
   importRoutes,

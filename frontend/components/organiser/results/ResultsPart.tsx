@@ -14,6 +14,7 @@ import { ProgressBar } from '../../primitives/ProgressBar';
 import { Column, Row } from '../../primitives/Stack';
 import { Text } from '../../primitives/Text';
 import { Tiles } from '../Tiles';
+import { Downloads } from './Downloads';
 import { PublicationPill } from './PublicationPill';
 
 export function ResultsPart({ event }: { event: EventWithClasses }): ReactNode {
@@ -36,6 +37,7 @@ export function ResultsPart({ event }: { event: EventWithClasses }): ReactNode {
             return progress && <ClassCard key={theClass.id} theClass={theClass} progress={progress} />;
           })}
         </Grid>
+        <Downloads owner="events" id={event.id} name={event.name} />
       </>
     );
   }

@@ -14,6 +14,7 @@ import { Row } from '../../primitives/Stack';
 import { Text } from '../../primitives/Text';
 import { ResultsTable } from '../../results/ResultsTable';
 import { ClassTools } from './ClassTools';
+import { Downloads } from './Downloads';
 import { Flags } from './Flags';
 import { PublicationPill } from './PublicationPill';
 
@@ -89,6 +90,7 @@ export function Review({ results, review }: { results: ClassResults; review: Res
           />
         </Section>
       )}
+      {rows.length > 0 && <Downloads owner="classes" id={results.classId} name={results.className} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { PENALTY_NAMES } from '@equestrian/core/scoring/wording';
 import type { Incident } from '@equestrian/core/api/sheets';
 import { penaltiesOn } from '@equestrian/core/sheets/edits';
 import { noteIncident } from '@equestrian/core/sheets/pencilling';
@@ -7,7 +8,6 @@ import { useSheetState, useThisSheet } from '../../../hooks/sheet/useSheetState'
 import { tick } from '../../../platform/haptics';
 import { Button } from '../../primitives/Button';
 import { Row } from '../../primitives/Stack';
-import { PENALTY_NAMES } from '../PenaltyChips';
 import { ReviewButton } from '../SheetActions';
 
 const SHORT_NAMES = { error: 'Error', fault: 'Fault' };
