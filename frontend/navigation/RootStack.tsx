@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
 import { useRole } from '../hooks/useRole';
@@ -15,8 +15,13 @@ const Tabs = createBottomTabNavigator();
 
 function Screen({ route, params }: { route: ListedRoute; params: unknown }): ReactNode {
   const role = useRole();
+  const isFocused = useIsFocused();
+  // A page opened by a link has its destination beneath it, which need not be drawn until someone goes back.
+  const [wasSeen, setSeen] = useState(false);
+  if (isFocused && !wasSeen) setSeen(true);
+  if (!wasSeen) return null;
   // In a browser the other tabs would stay within reach of the keyboard.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isHidden = !isFocused && Platform.OS === 'web';
   const setting = { role: route.role ?? role, isDestination: !!route.tab, isFullScreen: !!route.fullScreen };
   return (
     <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>

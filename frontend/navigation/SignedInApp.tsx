@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
+import { judging } from '../hooks/judging/engine';
 import { ReadsProvider } from '../hooks/ReadsProvider';
 import { useRole } from '../hooks/useRole';
 import { SessionContext, useSession, type Session } from '../hooks/useSession';
@@ -26,6 +27,8 @@ const isHome = (path: string): boolean => /^\/(sign-in|register)?\/?([?#]|$)/.te
 
 /** Everything behind Sign in. In a browser this is the one chunk that loads later. */
 export function SignedInApp({ session, ...props }: SignedInAppProps): ReactNode {
+  // Sheets are read while the saved lists are, not after them.
+  useEffect(() => void judging.store.open(), []);
   return (
     <SessionContext value={session}>
       <ReadsProvider>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { judging } from '../../hooks/judging/engine';
 import { OpenSheet } from '../../hooks/sheet/openSheet';
 import { OpenSheetContext, useSheetState } from '../../hooks/sheet/useSheetState';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import type { Folder } from '../../offline/sheets/folder';
 import type { SheetRef } from '../../offline/storage/keys';
 import { AboveKeyboard } from '../../platform/AboveKeyboard';
@@ -55,6 +56,7 @@ function Panes(): ReactNode {
     locked: sheet.locked,
     isPractice: sheet.kind === 'practice',
   }));
+  const isPainted = useAfterPaint();
   const isBeside = layout === 'three panes' || layout === 'two panes';
   return (
     <AboveKeyboard style={styles.page}>
@@ -67,11 +69,7 @@ function Panes(): ReactNode {
           { paddingLeft: left, paddingRight: right, paddingBottom: bottom },
         ]}
       >
-        {layout === 'three panes' && !isPractice && (
-          <View style={styles.rides}>
-            <RideList />
-          </View>
-        )}
+        {layout === 'three panes' && !isPractice && <View style={styles.rides}>{isPainted && <RideList />}</View>}
         <View style={styles.movements}>
           <Notices />
           <MovementList />
