@@ -4,6 +4,7 @@ import { createShow, readyToJudge } from '../backend/test/support/show';
 import { button, expectAccessible, field, heading, PHONE, signIn, signInTablet, words } from './support/app';
 import { test } from './support/device';
 import { sheetOn } from './support/sheet';
+import { spoilSync } from './support/spoilSync';
 import {
   downloadEvent,
   expectScores,
@@ -75,16 +76,14 @@ test('scratchings and new times arrive when the signal returns, and marks stay',
 test('a refused sheet is kept with its reason, and Send now tries it again', async ({ page, baseURL }) => {
   const { show, theClass, judge } = await readyToJudge(baseURL);
   await setUpTablet(page, judge);
-  await page.route('**/api/sheets/sync', (route) =>
-    route.continue({ postData: route.request().postData().replaceAll('"mark":6', '"mark":11') }),
-  );
+  await spoilSync(page);
   await judgeRide(page, 1, 6);
   await openJudgeHome(page);
   await expect(words(page, 'Refused: No. 1 Horse 1, Class 1')).toBeVisible();
   await expect(words(page, /Marks run from 0 to 10/)).toBeVisible();
   await expectAccessible(page);
 
-  await page.unroute('**/api/sheets/sync');
+  await page.unrouteAll();
   await button(page, 'Send now').click();
   await expectScores(show, theClass, [60]);
 });

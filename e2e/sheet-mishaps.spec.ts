@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { button, field, words } from './support/app';
 import { openFirstSheet } from './support/sheet';
+import { spoilSync } from './support/spoilSync';
 
 test('the next rider starts while the last sheet awaits its collectives', async ({ page, baseURL }) => {
   const { sheet } = await openFirstSheet(page, baseURL, { rides: 6 });
@@ -118,11 +119,7 @@ test('a refused sheet says why, and can be sent again', async ({ page, baseURL }
   const { sheet, received } = await openFirstSheet(page, baseURL, { rides: 1 });
   await sheet.mark(7, 7, 7, 7, 7);
   await sheet.submit();
-  await page.route('**/api/sheets/sync', (route) => {
-    const body = route.request().postDataJSON();
-    body.sheets[0].marks[0].mark = 11;
-    return route.continue({ postData: JSON.stringify(body) });
-  });
+  await spoilSync(page);
   await page.context().setOffline(false);
   await expect(words(page, /Marks run from 0 to 10.*It is kept on this device/)).toBeVisible({ timeout: 45_000 });
   await page.unrouteAll();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { apiClient } from './support/client';
 import { startServer } from './support/server';
@@ -220,4 +221,24 @@ it("a whole-event tablet counts the assigned judge's sheets and flags a substitu
   expect([tablet.download.judgeId, await tablet.sync(...sheets)]).toEqual([null, ['saved', 'flagged']]);
   expect((await show.flags())[0].flagged.judgeName).toBe('Stand In');
   expect((await tablet.api.send('GET', `${show.path}/entries`)).status).toBe(403);
+});
+
+it('takes a gzipped batch, up to 5 MB once inflated', async () => {
+  const { tablet, entry, percents } = await arena();
+  const headers = {
+    authorization: `Bearer ${tablet.api.token}`,
+    'content-type': 'application/json',
+    'content-encoding': 'gzip',
+  };
+  const send = async (body) => (await fetch(`${origin}/api/sheets/sync`, { method: 'POST', headers, body })).status;
+  const batch = JSON.stringify({ deviceId: tablet.deviceId, sheets: [tablet.upload(entry, 7)] });
+  const statuses = [
+    await send(gzipSync(batch + ' '.repeat(6_000_000))),
+    await send(gzipSync(batch).subarray(0, 60)),
+    await send(gzipSync(batch)),
+  ];
+  expect([statuses, await percents()]).toEqual([
+    [413, 422, 200],
+    [70, null],
+  ]);
 });

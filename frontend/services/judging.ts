@@ -1,6 +1,7 @@
 import type { SyncRequest } from '@equestrian/core/api/sheets';
 import { request, type Call } from './client';
 import { Refusal } from './errors';
+import { gzipped } from './gzipped';
 import { checkHealth } from './health';
 
 interface Answer {
@@ -34,6 +35,6 @@ export const judgingTransport = {
       onDownloadProgress: ({ progress }) => onProgress(Math.min(1, progress ?? 0.5)),
     }),
 
-  sync: (token: string, data: SyncRequest): Promise<Answer> =>
-    answerTo({ method: 'POST', url: '/sheets/sync', token, data }),
+  sync: (token: string, batch: SyncRequest): Promise<Answer> =>
+    answerTo({ method: 'POST', url: '/sheets/sync', token, ...gzipped(batch) }),
 };

@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as SecureStore from 'expo-secure-store';
@@ -39,7 +40,7 @@ function serveShow() {
     'GET /health': json({ ...server, status: 'ok', demo: false, sendsMail: false, now: SHOW_DAY }),
     [`GET /events/${EVENT}/sheets`]: json(showOf(2)),
     'POST /sheets/sync': ({ data }) => {
-      const { sheets } = JSON.parse(data);
+      const { sheets } = JSON.parse(gunzipSync(Buffer.from(data)).toString());
       received.push(...sheets);
       return json({ ...server, results: sheets.map(({ id, revision }) => ({ id, revision, result: 'saved' })) });
     },
