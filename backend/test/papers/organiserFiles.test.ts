@@ -63,6 +63,14 @@ it('makes a named blank sheet for each ride and judge, with no marks and no scra
   expect((await firstPages(show.path)).slice(4)).toEqual([expect.stringContaining('Jo Late')]);
 });
 
+it('gives a class with no test a blank sheet for remarks and a percentage', async () => {
+  const show = await createShow(origin);
+  await show.addRides(await show.addClass({ testId: null }), [{ rider: 'Jo Free' }]);
+  const pages = await printed(show.organiser, `${show.path}/blank-sheets.pdf`);
+  expect(pages).toEqual([expect.stringMatching(/Jo Free.*Judge's remarks.*Percentage/)]);
+  expect(pages[0]).not.toContain('Total');
+});
+
 it('says why there is nothing to print', async () => {
   const { show } = await readyToJudge(origin);
   expect((await show.organiser.send('GET', `${show.path}/score-sheets.pdf`)).body.message).toMatch(

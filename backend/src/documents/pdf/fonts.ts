@@ -9,12 +9,7 @@ export type Weight = keyof typeof FONT_FILES;
 
 const parsed: Partial<Record<Weight, Font>> = {};
 
-function parse(weight: Weight): Font {
-  const font = create(readFileSync(join(FONTS_FOLDER, FONT_FILES[weight]))) as Font;
-  // fontkit keeps a glyph as it first met it. Met as a part of ễ, "e" would have no text to search or copy in any later PDF.
-  for (const codePoint of font.characterSet) font.glyphForCodePoint(codePoint);
-  return font;
-}
+const parse = (weight: Weight): Font => create(readFileSync(join(FONTS_FOLDER, FONT_FILES[weight]))) as Font;
 
 /** Parsed once, since that takes far longer than drawing a sheet. */
 export const fontOf = (weight: Weight): Font => (parsed[weight] ??= parse(weight));
