@@ -5,7 +5,7 @@ import { classes } from '../../database/schema/events';
 import type { Account } from '../../policies/actor';
 import { managedEvent } from '../../policies/organisers';
 import type { Context } from '../context';
-import { collateLive } from './collation';
+import { collatorFor } from './collation';
 import { currentPublications, hasChangedSince } from './publications';
 
 export async function listProgress(context: Context, account: Account, eventId: string): Promise<Page<ClassProgress>> {
@@ -15,21 +15,19 @@ export async function listProgress(context: Context, account: Account, eventId: 
     .from(classes)
     .where(eq(classes.eventId, eventId))
     .orderBy(classes.startTime, classes.name);
-  const published = await currentPublications(
-    context,
-    eventClasses.map(({ id }) => id),
-  );
-  const items: ClassProgress[] = [];
-  for (const theClass of eventClasses) {
-    const live = await collateLive(context, theClass);
+  const classIds = eventClasses.map(({ id }) => id);
+  const published = await currentPublications(context, classIds);
+  const collate = await collatorFor(context, classIds);
+  const items = eventClasses.map((theClass): ClassProgress => {
+    const live = collate(theClass);
     const publication = published.find(({ classId }) => classId === theClass.id) ?? null;
-    items.push({
+    return {
       ...live,
       classId: theClass.id,
       sheetsIn: live.rows.reduce((sum, { judges }) => sum + judges.length, 0),
       publication,
       changedSincePublished: hasChangedSince(publication, live),
-    });
-  }
+    };
+  });
   return { items, next: null };
 }
