@@ -22,6 +22,10 @@ const config: ExpoConfig = {
   plugins: [
     'expo-background-task',
     [
+      'expo-camera',
+      { cameraPermission: 'Scan marks from a judge’s tablet.', microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
       'expo-image-picker',
       { photosPermission: 'Choose pictures for your club’s website.', microphonePermission: false },
     ],

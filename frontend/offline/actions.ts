@@ -5,7 +5,15 @@ import { spareSheetId } from '@equestrian/core/sheets/identity';
 import type * as z from 'zod';
 import { signingOf, type Signing } from './sheets/folder';
 import { exchange, finishMoves } from './sheets/moves';
-import { newRecord, sameContent, withSetAside, type Ride, type SheetJudge, type SheetRecord } from './sheets/record';
+import {
+  newRecord,
+  NO_RIDER,
+  sameContent,
+  withSetAside,
+  type Ride,
+  type SheetJudge,
+  type SheetRecord,
+} from './sheets/record';
 import { latestFirst, signerKey } from './sheets/signers';
 import type { SheetView } from './sheets/view';
 import { PRACTICE, sheetKey, type SheetRef } from './storage/keys';
@@ -18,18 +26,6 @@ type MarkableSheet = SheetView & { test: DressageTest };
 
 const LOCKED = 'This sheet is submitted. Amend it to make a change.';
 const NO_JUDGE = 'Choose who is judging first.';
-
-const NO_RIDER = {
-  entryId: null,
-  riderId: null,
-  horseId: null,
-  riderName: '',
-  horseName: '',
-  drawOrder: null,
-  startTime: null,
-  scratched: false,
-  nonCompetitive: false,
-};
 
 const problemIn = (schema: z.ZodType, value: unknown): Problem =>
   schema.safeParse(value).error?.issues[0]?.message ?? null;
@@ -52,9 +48,10 @@ export class SheetActions {
       const refusal =
         this.whyNotSubmit(sheet, amendmentReason) ?? (judge || sheet.kind === 'practice' ? null : NO_JUDGE);
       if (refusal) return refusal;
-      const { revision, updatedAt, ride, test } = record;
+      const { revision, updatedAt, ride } = record;
+      const { content, test } = sheet;
       const submission = {
-        ...{ id: this.store.device.newId(), revision, updatedAt, content: sheet.content, ride, testId: test.id, judge },
+        ...{ id: this.store.device.newId(), revision, updatedAt, content, ride, testId: test.id, judge },
         signatureId: signature?.id ?? null,
         amendmentReason: sheet.amending ? amendmentReason : null,
         receipt: null,

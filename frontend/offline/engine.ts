@@ -1,5 +1,6 @@
 import type { RescueFile } from '@equestrian/core/api/rescue';
 import { SheetActions } from './actions';
+import { DeskActions } from './desk/actions';
 import { downloadEvent, type DownloadRequest } from './download';
 import type { Device, JudgingSession } from './ports';
 import { rescueFileOf } from './rescue';
@@ -10,6 +11,7 @@ import { Sender, type SenderPorts } from './sync/sender';
 export interface JudgingEngine {
   store: SheetStore;
   actions: SheetActions;
+  desk: DeskActions;
   sender: Sender;
   download(session: JudgingSession, request: DownloadRequest): Promise<string>;
   rescueFile(): Promise<RescueFile>;
@@ -24,6 +26,7 @@ export function createEngine(ports: Device & SenderPorts): JudgingEngine {
     store,
     sender,
     actions: new SheetActions(store, () => void sender.send()),
+    desk: new DeskActions(store, () => void sender.send()),
     download: (session, request) => downloadEvent({ store, transport: ports.transport }, session, request),
     rescueFile: () => rescueFileOf(store),
     isWritable: () => isWritable(ports),

@@ -102,6 +102,7 @@ export class SheetStore {
     return this.views.get(key) ?? null;
   }
 
+  /** The downloads for judging. The desk's are not among them. */
   folders(): Folder[] {
     return (this.folderList ??= this.storageState.phase === 'ready' ? this.listFolders() : []);
   }
@@ -129,7 +130,8 @@ export class SheetStore {
 
   private listFolders(): Folder[] {
     const records = this.records.values();
-    return this.downloads.values().map((stored) => {
+    const judged = this.downloads.values().filter(({ download }) => !download.desk);
+    return judged.map((stored) => {
       const { folderId } = stored;
       const touched = records.filter((record) => record.folderId === folderId).map(({ sheetId }) => sheetId);
       const sheets = [...new Set([...stored.sheetsById.keys(), ...touched])].flatMap((sheetId) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { SheetContent } from '@equestrian/core/api/sheets';
-import { contentKey } from '@equestrian/core/sheets/content';
+import { contentKey, marksKey, withoutWords } from '@equestrian/core/sheets/content';
 import { createEngine, type JudgingEngine } from '../../../frontend/offline/engine';
 import type { Transport } from '../../../frontend/offline/ports';
 import type { SheetView } from '../../../frontend/offline/sheets/view';
@@ -37,14 +37,14 @@ const versionsOf = (sheet: SheetView): SheetContent[] => [
 ];
 
 /** What the app would show if the battery went flat now. */
-async function afterRestart(tablet: Tablet): Promise<SheetView[]> {
+export async function restarted(tablet: Tablet): Promise<JudgingEngine> {
   const disk = new Disk();
   for (const [key, text] of tablet.disk.texts) disk.texts.set(key, text);
   const idle = { transport: {} as Transport, sessions: async () => [], newId: () => '' };
   const engine = createEngine({ storage: disk.connect(), clock: new ManualClock(0), ...idle });
   await engine.store.open();
   assert.equal(engine.store.state().unreadable, 0, `${tablet.name} left something unreadable in storage.`);
-  return sheetsOf(engine);
+  return engine;
 }
 
 /** What judges did and what their screens told them, kept apart from the engine, and the checks that follow from it. */
@@ -53,6 +53,8 @@ export class Promises {
   private readonly discards = new Set<string>();
   private readonly written = new Set<string>();
   private readonly submitted = new Map<string, Submitted>();
+  /** Who submitted each sheet's marks, whatever their words. */
+  private readonly marksBy = new Set<string>();
   private readonly counted = new Map<string, string>();
 
   newTap(tablet: Tablet, sheetId: string): string {
@@ -78,6 +80,9 @@ export class Promises {
     const key = versionKey(sheet.sheetId, sheet.content);
     const entry = this.submitted.get(key) ?? { authors: new Set(), saved: false };
     entry.authors.add(author);
+    // Once relayed, this is how another tablet downloads it.
+    this.wrote(withoutWords(sheet.content));
+    this.marksBy.add(`${sheet.sheetId} ${marksKey(sheet.content)} ${author}`);
     this.submitted.set(key, entry);
   }
 
@@ -99,7 +104,7 @@ export class Promises {
 
   async checkMarksSurvive(tablet: Tablet): Promise<void> {
     const found = new Set<string>();
-    for (const sheet of await afterRestart(tablet)) {
+    for (const sheet of sheetsOf(await restarted(tablet))) {
       for (const content of versionsOf(sheet).filter(({ marks }) => marks.length > 0)) {
         assert(this.written.has(contentKey(content)), `${tablet.name} shows marks that nobody gave.`);
         for (const word of tapsIn(content)) {
@@ -131,19 +136,27 @@ export class Promises {
   }
 
   checkDelivered({ versions, drafts }: ServerSheets, tablets: Tablet[]): void {
-    const onServer = new Set<string>();
-    for (const { sheetId, content, counted, flagged, author } of versions) {
+    const [onServer, relayed] = [new Set<string>(), new Set<string>()];
+    for (const { sheetId, content, counted, flagged, author, source, addsWords } of versions) {
       const key = versionKey(sheetId, content);
+      assert(addsWords ? !counted && !flagged : counted !== flagged, 'A submission must be either counted or flagged.');
+      if (source === 'relayed') {
+        assert(
+          this.marksBy.has(`${sheetId} ${marksKey(content)} ${author}`),
+          `${author} never gave these relayed marks.`,
+        );
+        relayed.add(key);
+        continue;
+      }
       assert(
         this.submitted.get(key)?.authors.has(author),
         `The server holds a version that ${author} never submitted.`,
       );
       assert(!onServer.has(key), 'The server holds a submission twice.');
-      assert(counted !== flagged, 'A submission must be either counted or flagged.');
       onServer.add(key);
     }
     for (const [key, { saved }] of this.submitted) {
-      assert(!saved || onServer.has(key), `A saved submission never reached the server: ${key}`);
+      assert(!saved || onServer.has(key) || relayed.has(key), `A saved submission never reached the server: ${key}`);
     }
 
     const draftsOnServer = new Set(drafts.map(({ sheetId, content }) => versionKey(sheetId, content)));

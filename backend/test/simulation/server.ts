@@ -19,7 +19,17 @@ export interface Call {
 }
 
 export interface ServerSheets {
-  versions: { sheetId: string; content: SheetContent; counted: boolean; flagged: boolean; author: string }[];
+  versions: {
+    sheetId: string;
+    content: SheetContent;
+    counted: boolean;
+    flagged: boolean;
+    author: string;
+    source: string;
+    isAmendment: boolean;
+    /** A judge's sheet whose marks were relayed first. */
+    addsWords: boolean;
+  }[];
   drafts: { sheetId: string; content: SheetContent }[];
 }
 
@@ -85,12 +95,19 @@ export async function showServer(app: App) {
   }
 
   const morningSessions = await Promise.all([...judges.map(({ id }) => id), null].map(signInTablet));
+  const signInOrganiser = async (): Promise<JudgingSession> => {
+    const userId = show.organiser.id;
+    return { token: await startSession(app.context, { userId }), userId };
+  };
+  const deskSession = await signInOrganiser();
   await morning.take();
 
   return {
     eventId,
     judgeIds: judges.map(({ id }) => id) as [string, string],
     morningSessions,
+    deskSession,
+    signInOrganiser,
     now: app.context.now,
     passTime: (milliseconds: number) => (app.clock.offset += milliseconds),
     call,
@@ -140,7 +157,8 @@ export async function showServer(app: App) {
 
     async sheets(): Promise<ServerSheets> {
       const versions = await app.engine.executeSql(`
-        select v.sheet_id as "sheetId", v.content, j.name as author,
+        select v.sheet_id as "sheetId", v.content, j.name as author, v.source,
+          v.reason is not null as "isAmendment", v.origin_id is not null as "addsWords",
           exists (select from counted_sheets where version_id = v.id) as counted,
           exists (select from flags where version_id = v.id and decision is null) as flagged
         from sheet_versions v left join judges j on j.id = v.judge_id`);

@@ -3,11 +3,12 @@ import { LONGEST_WAIT, RETRY_REFUSED_EVERY } from '../../../frontend/offline/syn
 import { judgeActs } from './judge';
 import { Network } from './network';
 import { Promises } from './promises';
+import { Secretary } from './secretary';
 import type { ShowServer } from './server';
 import { Tablet, type Tab } from './tablet';
 import { World } from './world';
 
-const TURNS = 110;
+const TURNS = 140;
 
 const HAPPENINGS = {
   judging: 50,
@@ -29,12 +30,14 @@ const HAPPENINGS = {
   restore: 1.2,
 };
 
-/** One seeded day: a few tablets judge one class while everything goes wrong, and then calm returns. */
+/** One seeded day: a few tablets judge one class and a desk relays their marks while everything goes wrong, and then calm returns. */
 class ShowDay {
   readonly world: World;
   readonly promises = new Promises();
   private readonly network: Network;
   private readonly tablets: Tablet[];
+  private readonly desk: Tablet;
+  private readonly secretary: Secretary;
   private readonly slept = new Set<Tablet>();
 
   constructor(
@@ -49,6 +52,9 @@ class ShowDay {
     this.tablets = [['C', atC] as const, ...(chosen.length > 0 ? chosen : Object.entries(others).slice(0, 1))].map(
       ([name, judgeId]) => new Tablet(name, judgeId, this.world, this.network),
     );
+    this.desk = new Tablet('desk', null, this.world, this.network);
+    this.secretary = new Secretary(this.world, this.desk);
+    this.tablets.push(this.desk);
   }
 
   async run(): Promise<void> {
@@ -59,6 +65,7 @@ class ShowDay {
       await this.happen(tablet, world.chance.pick(tablet.tabs) as Tab);
       for (let steps = world.chance.below(world.chance.percent(15) ? 16 : 4); steps > 0; steps -= 1) await world.step();
       for (const each of tablets) promises.lookAt(each);
+      this.secretary.look();
     }
     promises.checkCountedStands(await server.sheets());
     await this.calmDown();
@@ -69,6 +76,9 @@ class ShowDay {
       await promises.checkMarksSurvive(tablet);
     }
     promises.checkDelivered(sheets, tablets);
+    this.secretary.look();
+    await this.secretary.checkMarksSurvive();
+    this.secretary.checkDelivered(sheets);
   }
 
   private async getReady(): Promise<void> {
@@ -76,6 +86,7 @@ class ShowDay {
     this.world.calm = true;
     for (const tablet of this.tablets) {
       tablet.sessions = this.server.morningSessions.filter(({ judgeId }) => judgeId === tablet.judgeId);
+      if (tablet === this.desk) tablet.sessions = [this.server.deskSession];
       this.download(tablet, tablet.launch());
     }
     await this.world.finishSteps();
@@ -86,8 +97,8 @@ class ShowDay {
   private download(tablet: Tablet, { engine }: Tab): void {
     const session = tablet.sessions.at(-1);
     // A failed download tells the judge so, and changes nothing.
-    if (session)
-      engine.download(session, { eventId: this.server.eventId, whole: !tablet.judgeId }).catch(() => undefined);
+    const request = { eventId: this.server.eventId, whole: !tablet.judgeId, desk: tablet === this.desk };
+    if (session) engine.download(session, request).catch(() => undefined);
   }
 
   private async happen(tablet: Tablet, tab: Tab): Promise<unknown> {
@@ -97,6 +108,10 @@ class ShowDay {
     if (happening !== 'judging') world.note(happening, tablet.name);
     switch (happening) {
       case 'judging': {
+        if (tablet === this.desk) {
+          const from = chance.pick(this.tablets.filter((each) => each !== tablet).flatMap(({ tabs }) => tabs)) as Tab;
+          return this.secretary.relay(tab.engine, from.engine);
+        }
         const [folder] = tab.engine.store.folders();
         return folder && judgeActs({ world, promises, tablet, engine: tab.engine, folder });
       }
@@ -104,7 +119,7 @@ class ShowDay {
         return tablet.clock.advance(chance.below(15) * SECOND);
       case 'kill':
         tablet.kill(tab);
-        await promises.checkMarksSurvive(tablet);
+        await (tablet === this.desk ? this.secretary.checkMarksSurvive() : promises.checkMarksSurvive(tablet));
         return tablet.tabs.length === 0 && tablet.launch();
       case 'second tab':
         return tablet.tabs.length === 1 && tablet.launch();
@@ -144,7 +159,8 @@ class ShowDay {
   /** The judge comes back by a new code or by their account. */
   private async signInAgain(tablet: Tablet): Promise<void> {
     const route = this.world.chance.percent(50) ? 'code' : 'account';
-    tablet.sessions = [...tablet.sessions.slice(-1), await this.server.signIn(tablet.judgeId, route)];
+    const session = tablet === this.desk ? this.server.signInOrganiser() : this.server.signIn(tablet.judgeId, route);
+    tablet.sessions = [...tablet.sessions.slice(-1), await session];
   }
 
   /** Nobody presses anything from here: each tablet has a session and signal, and only time passes. */

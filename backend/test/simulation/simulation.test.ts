@@ -33,6 +33,9 @@ test.runIf(seeds.length >= 50)('the seeds meet every kind of trouble', () => {
     'second tab',
     'move',
     'amend',
+    'relay by code',
+    'relay by file',
+    'words joined to a relay',
   ]) {
     expect(totals[what], what).toBeGreaterThan(seeds.length / 10);
   }

@@ -11,7 +11,7 @@ export interface Download {
   start(): Promise<string | null>;
 }
 
-export function useDownload(eventId: string, { whole = false } = {}): Download {
+export function useDownload(eventId: string, { whole = false, desk = false } = {}): Download {
   const [progress, setProgress] = useState<number | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
@@ -21,7 +21,7 @@ export function useDownload(eventId: string, { whole = false } = {}): Download {
     if (!session) return null;
     setProgress(0);
     const folderId = await judging
-      .download(judgingSessionOf(session), { eventId, whole, onProgress: setProgress })
+      .download(judgingSessionOf(session), { eventId, whole, desk, onProgress: setProgress })
       .catch((error: Error) => setProblem(error.message));
     setProgress(null);
     return folderId ?? null;

@@ -4,7 +4,7 @@ import type { StorageState } from '../../offline/sheetStore';
 import { scopeOf } from '../../offline/storage/keys';
 import { judging } from './engine';
 
-function watchOverview(listener: () => void): () => void {
+export function watchOverview(listener: () => void): () => void {
   void judging.store.open();
   return judging.store.watchOverview(listener);
 }

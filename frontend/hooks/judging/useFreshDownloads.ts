@@ -13,9 +13,13 @@ async function refreshDownloads(): Promise<void> {
   const signedIn = currentSession();
   if (!signedIn || connection.getState().status !== 'online' || !(await judging.store.open())) return;
   const session = judgingSessionOf(signedIn);
-  for (const folder of judging.store.folders().filter((each) => belongsTo(session, each) && !isOver(each.event))) {
+  for (const { download, userIds } of judging.store.downloads.values()) {
+    const { serverId, event, judgeId } = download;
+    if (!belongsTo(session, { serverId, eventId: event.id, judgeId, userIds }) || isOver(event)) continue;
+    const desk = !!download.desk;
+    if (desk && signedIn.kind !== 'account') continue;
     // A failure leaves the last download in place, and Judge home shows how old that is.
-    await judging.download(session, { eventId: folder.eventId, whole: folder.judgeId === null }).catch(() => undefined);
+    await judging.download(session, { eventId: event.id, whole: judgeId === null, desk }).catch(() => undefined);
   }
 }
 

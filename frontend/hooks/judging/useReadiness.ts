@@ -5,6 +5,7 @@ import { useDeviceChecks } from '../../store/deviceChecks';
 import { checkDevice } from './checkDevice';
 import { deviceFindings, storageFindings, type Finding } from './findings';
 import { useStorageState } from './useFolders';
+import { useOwnDesks } from './useOfflineDesk';
 import { useOwnFolders } from './useOwnFolders';
 
 const CHECK_EVERY = 5 * MINUTE;
@@ -21,9 +22,9 @@ export function useDeviceFindings(): Finding[] {
 
 export const useStartsOffline = (): boolean => useDeviceChecks(({ checks }) => checks?.offlineStart === 'ready');
 
-/** Keeps checking for as long as the judge has an event on the device. */
+/** Keeps checking for as long as a judge or a desk has an event on the device. */
 export function useDeviceWatch(): void {
-  const isJudging = useOwnFolders().length > 0;
+  const isJudging = useOwnFolders().length + useOwnDesks().length > 0;
   useEffect(() => {
     if (!isJudging) return;
     const check = (): void => void checkDevice();

@@ -1,5 +1,7 @@
 import { ImportStartListScreen } from '../../screens/organiser/ImportStartListScreen';
 import { ManageEventScreen, type EventPart } from '../../screens/organiser/ManageEventScreen';
+import { OfflineDeskScreen } from '../../screens/organiser/OfflineDeskScreen';
+import { OfflinePlacingsScreen } from '../../screens/organiser/OfflinePlacingsScreen';
 import { OrganiserEventsScreen } from '../../screens/organiser/OrganiserEventsScreen';
 import { ReviewResultsScreen } from '../../screens/organiser/ReviewResultsScreen';
 import { SheetHistoryScreen } from '../../screens/organiser/SheetHistoryScreen';
@@ -17,6 +19,8 @@ export interface OrganiserParams {
   TestEditor: { id?: string } | undefined;
   ReviewResults: { eventId: string; classId: string };
   SheetHistory: { eventId: string; sheetId: string };
+  OfflineDesk: { eventId: string };
+  OfflinePlacings: { eventId: string; classId: string };
   Website: { orgId?: string; part?: string } | undefined;
   EditPost: { id: string };
 }
@@ -57,6 +61,18 @@ export const organiserRoutes: Routes<OrganiserParams> = {
     path: 'organise/:eventId/sheets/:sheetId',
     title: 'Sheet',
     component: SheetHistoryScreen,
+    under: 'OrganiserEvents',
+  },
+  OfflineDesk: {
+    path: 'organise/:eventId/offline-desk',
+    title: 'Offline desk',
+    component: OfflineDeskScreen,
+    under: 'OrganiserEvents',
+  },
+  OfflinePlacings: {
+    path: 'organise/:eventId/offline-desk/:classId',
+    title: 'Placings',
+    component: OfflinePlacingsScreen,
     under: 'OrganiserEvents',
   },
   Website: {

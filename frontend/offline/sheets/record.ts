@@ -30,6 +30,19 @@ const Ride = z.object({
   nonCompetitive: z.boolean(),
 });
 export type Ride = z.infer<typeof Ride>;
+type RideIds = Pick<Ride, 'classId' | 'riderId' | 'horseId'>;
+
+export const NO_RIDER = {
+  entryId: null,
+  riderId: null,
+  horseId: null,
+  riderName: '',
+  horseName: '',
+  drawOrder: null,
+  startTime: null,
+  scratched: false,
+  nonCompetitive: false,
+};
 
 /** The server's answer to one exact revision. `at` is by the server's clock. */
 const Receipt = z.object({
@@ -48,7 +61,9 @@ const Submission = z.object({
   updatedAt: z.string(),
   content: Content,
   ride: Ride,
-  testId: z.string(),
+  testId: z.string().nullable(),
+  /** How marks came to the desk. Absent on a judge's own sheet. */
+  source: z.enum(['relayed', 'typed']).optional(),
   judge: SheetJudge.nullable(),
   signatureId: z.string().nullable(),
   amendmentReason: z.string().nullable(),
@@ -59,7 +74,9 @@ export type Submission = z.infer<typeof Submission>;
 /** One side of an exchange of marks. `unfinished` is all that the other side needs, and goes once that is stored. */
 const Move = z.object({
   id: z.string(),
-  unfinished: z.object({ sheetId: z.string(), ride: Ride, test: Test, gave: Content, took: Content }).nullable(),
+  unfinished: z
+    .object({ sheetId: z.string(), ride: Ride, test: Test.nullable(), gave: Content, took: Content })
+    .nullable(),
 });
 export type Move = z.infer<typeof Move>;
 
@@ -71,7 +88,8 @@ export const SheetRecord = z.object({
   revision: z.number(),
   updatedAt: z.string(),
   ride: Ride,
-  test: Test,
+  /** Null at the desk, in a class with no test. */
+  test: Test.nullable(),
   judge: SheetJudge.nullable(),
   /** Null while the sheet is locked. */
   draft: Content.nullable(),
@@ -82,6 +100,8 @@ export const SheetRecord = z.object({
   /** Marks that gave way to others without anyone choosing so. They stay until someone does. */
   setAside: z.array(Content),
   moves: z.array(Move),
+  /** At the desk: the `marksKey` of the version that counts in its placings, and what it was chosen from. */
+  choice: z.object({ marks: z.string(), among: z.array(z.string()) }).optional(),
 });
 export type SheetRecord = z.infer<typeof SheetRecord>;
 
@@ -99,6 +119,9 @@ export function newRecord(
     moves: [],
   };
 }
+
+export const sameRide = (a: RideIds, b: RideIds): boolean =>
+  a.classId === b.classId && a.riderId === b.riderId && a.horseId === b.horseId;
 
 export const sameContent = (a: SheetContent, b: SheetContent): boolean => contentKey(a) === contentKey(b);
 export const isBlank = (content: SheetContent): boolean => sameContent(content, blankSheet());

@@ -5,7 +5,7 @@ import { isSpareSheetId } from '@equestrian/core/sheets/identity';
 import type { StoredDownload } from '../storage/downloads';
 import { PRACTICE, type SheetRef } from '../storage/keys';
 import type { SaveState } from '../storage/ledger';
-import { hasMarks, latestContent, type Ride, type SheetJudge, type SheetRecord } from './record';
+import { hasMarks, latestContent, sameRide, type Ride, type SheetJudge, type SheetRecord } from './record';
 import { standingOf, UNREADABLE, type Standing } from './status';
 
 /** A row of the running order. It holds no marks, so a tap does not redraw the list. */
@@ -54,15 +54,12 @@ function listingOf({ download }: StoredDownload, sheet: DownloadedSheet): Listin
   };
 }
 
-const sameRide = (a: Ride, b: Ride): boolean =>
-  a.classId === b.classId && a.riderId === b.riderId && a.horseId === b.horseId;
-
 /** Marks keep the ride and test that they were given on. Only times, order and scratchings follow a new download. */
 function markedOn(record: SheetRecord, listed: Listing | undefined): Listing & Pick<SheetView, 'sinceMarked'> {
   const { ride, test } = record;
   if (!listed) return { ride, test, sinceMarked: ride.entryId ? 'gone' : null };
   if (!sameRide(ride, listed.ride)) return { ride, test, sinceMarked: 'changed' };
-  return { ride: listed.ride, test, sinceMarked: listed.test?.id === test.id ? null : 'changed' };
+  return { ride: listed.ride, test, sinceMarked: listed.test?.id === test?.id ? null : 'changed' };
 }
 
 function kindOf({ folderId, sheetId }: SheetRef): SheetView['kind'] {

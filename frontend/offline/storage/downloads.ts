@@ -2,7 +2,7 @@ import type { DownloadedSheet, EventDownload } from '@equestrian/core/api/sheets
 import * as z from 'zod';
 import type { Device } from '../ports';
 import { decode, encode, storedWith } from './format';
-import { FOLDER_PREFIX, folderIdOf, PART_PREFIX } from './keys';
+import { deskFolderId, FOLDER_PREFIX, folderIdOf, PART_PREFIX } from './keys';
 import { createQueue } from './queue';
 
 /** Android cannot read back a value over 2 MB, and a character takes up to three bytes. */
@@ -18,9 +18,14 @@ const Head = z.object({
 });
 type Head = z.infer<typeof Head>;
 
+export interface Download extends EventDownload {
+  /** Marks the desk's download. It lists the submissions that the server had counted before it was fetched. */
+  desk?: { accountedFor: string[] };
+}
+
 export interface StoredDownload extends Head {
   folderId: string;
-  download: EventDownload;
+  download: Download;
   sheetsById: Map<string, DownloadedSheet>;
 }
 
@@ -43,6 +48,7 @@ const partKeys = (folderId: string, { edition, parts }: Head): string[] =>
 export class Downloads {
   readonly unreadable = new Set<string>();
   private readonly byFolder = new Map<string, StoredDownload>();
+  private all: StoredDownload[] = [];
   private readonly inTurn = createQueue();
 
   constructor(
@@ -54,8 +60,9 @@ export class Downloads {
     return this.byFolder.get(folderId);
   }
 
+  /** The same list until a download changes. */
   values(): StoredDownload[] {
-    return [...this.byFolder.values()];
+    return this.all;
   }
 
   async read(keys: readonly string[]): Promise<void> {
@@ -64,9 +71,10 @@ export class Downloads {
   }
 
   /** Rejects, leaving any earlier download in place, unless every part was stored. */
-  save(download: EventDownload, userId: string | null, onProgress?: (share: number) => void): Promise<string> {
+  save(download: Download, userId: string | null, onProgress?: (share: number) => void): Promise<string> {
     const { storage, clock, newId } = this.device;
-    const folderId = folderIdOf({ ...download, eventId: download.event.id });
+    const eventId = download.event.id;
+    const folderId = download.desk ? deskFolderId(download.serverId, eventId) : folderIdOf({ ...download, eventId });
     return this.inTurn(async () => {
       const before = await storage.read(FOLDER_PREFIX + folderId);
       const leftOver = await this.storedParts(folderId);
@@ -92,6 +100,7 @@ export class Downloads {
       const keys = [FOLDER_PREFIX + folderId, ...(await this.storedParts(folderId))];
       for (const key of keys) await this.device.storage.remove(key);
       this.byFolder.delete(folderId);
+      this.all = [...this.byFolder.values()];
       this.onChange();
     });
   }
@@ -119,6 +128,7 @@ export class Downloads {
   private hold(folderId: string, head: Head, download: EventDownload): void {
     const sheetsById = new Map(download.sheets.map((sheet) => [sheet.id, sheet]));
     this.byFolder.set(folderId, { ...head, folderId, download, sheetsById });
+    this.all = [...this.byFolder.values()];
     this.unreadable.delete(folderId);
     this.onChange();
   }

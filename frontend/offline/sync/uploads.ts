@@ -16,7 +16,7 @@ function uploadOf(id: string, status: SheetUpload['status'], version: Version): 
     localUpdatedAt: updatedAt,
     ...(riderId && horseId
       ? { ride: { classId, testId, riderId, horseId } }
-      : { spare: { classId, testId, position, bridleNo: bridleNo ?? 0 } }),
+      : { spare: { classId, testId: testId ?? '', position, bridleNo: bridleNo ?? 0 } }),
     ...(judge?.id ? { judgeId: judge.id } : {}),
     // The name goes too, in case a restore has made the server forget this judge.
     ...(judge ? { substituteName: judge.name } : {}),
@@ -24,16 +24,18 @@ function uploadOf(id: string, status: SheetUpload['status'], version: Version): 
 }
 
 export function draftUpload(record: SheetRecord, content: SheetContent): SheetUpload {
-  return uploadOf(record.sheetId, 'draft', { ...record, content, testId: record.test.id });
+  return uploadOf(record.sheetId, 'draft', { ...record, content, testId: record.test?.id ?? null });
 }
 
 export function submissionUpload(store: SheetStore, sheetId: string, submission: Submission): SheetUpload {
-  const { signatureId, amendmentReason } = submission;
+  const { signatureId, amendmentReason, source, content } = submission;
   return {
     ...uploadOf(sheetId, 'submitted', submission),
     // Marks are never held back for a signature that was lost.
     ...(signatureId && store.signature(signatureId) ? { signatureId } : {}),
     ...(amendmentReason ? { amendmentReason } : {}),
+    ...(source ? { source } : {}),
+    ...(source === 'typed' ? { typedPercent: content.typedPercent } : {}),
   };
 }
 

@@ -21,7 +21,7 @@ import { useStorageState } from '../../hooks/judging/useFolders';
 import { useOwnFolders } from '../../hooks/judging/useOwnFolders';
 import type { ScreenProps } from '../../navigation/routes/types';
 import { useGo } from '../../navigation/useGo';
-import { firstUnfinished, searchSheets, type OwnFolder } from '../../offline/sheets/runningOrder';
+import { firstUnfinished, isSubmitted, searchSheets, type OwnFolder } from '../../offline/sheets/runningOrder';
 
 export function RunningOrderScreen({ params }: ScreenProps<'RunningOrder'>): ReactNode {
   const go = useGo();
@@ -64,7 +64,13 @@ function RunningOrder({ folder, classId: wantedClassId }: { folder: OwnFolder; c
   const next = firstUnfinished(inClass);
   const spare = { label: 'Spare sheet', icon: 'note-add', onPress: () => setDialog('spare') } as const;
   const handOver = { label: 'Hand over', icon: 'swap-horiz', onPress: () => setDialog('hand-over') } as const;
-  const tools = [...(classes.length > 0 ? [spare] : []), ...(folder.judgeId === null ? [handOver] : [])];
+  const showMarks = (): void => go.to('MarksCodes', { folderId: folder.id, classId });
+  const codes = { label: 'Show marks to the desk', icon: 'qr-code-2', onPress: showMarks } as const;
+  const tools = [
+    ...(folder.sheets.some(isSubmitted) ? [codes] : []),
+    ...(classes.length > 0 ? [spare] : []),
+    ...(folder.judgeId === null ? [handOver] : []),
+  ];
 
   if (!judge) {
     const message = 'This tablet holds the whole event. Each judge sees their own classes.';

@@ -12,6 +12,8 @@ import { StatusCard } from '../../components/organiser/events/StatusCard';
 import { JudgesPart } from '../../components/organiser/judges/JudgesPart';
 import { NeedsClasses } from '../../components/organiser/NeedsClasses';
 import { NotYours } from '../../components/organiser/NotYours';
+import { OfflineDeskCard } from '../../components/organiser/offlineDesk/OfflineDeskCard';
+import { OfflineDesks } from '../../components/organiser/offlineDesk/OfflineDesks';
 import { ResultsPart } from '../../components/organiser/results/ResultsPart';
 import { StartListPart } from '../../components/organiser/startList/StartListPart';
 import type { Option } from '../../components/primitives/Choices';
@@ -39,6 +41,7 @@ function Part({ event, part }: { event: EventWithClasses; part?: EventPart }): R
       <>
         <StatusCard event={event} />
         <Checklist event={event} />
+        {event.classes.length > 0 && <OfflineDeskCard eventId={event.id} />}
       </>
     );
   }
@@ -72,6 +75,7 @@ export function ManageEventScreen({ params: { eventId, part } }: ScreenProps<'Ma
   if (!event) {
     return (
       <Page title="Event">
+        <OfflineDesks eventId={eventId} />
         <Loaded read={read} missing={<NotYours />}>
           {() => <NotYours />}
         </Loaded>

@@ -3,6 +3,7 @@ import { Page } from '../../components/layout/Page';
 import { RoleSwitcher } from '../../components/layout/RoleSwitcher';
 import { ClubDialog } from '../../components/organiser/ClubDialog';
 import { EventList } from '../../components/organiser/events/EventList';
+import { OfflineDesks } from '../../components/organiser/offlineDesk/OfflineDesks';
 import { WithOrganisation } from '../../components/organiser/WithOrganisation';
 import { Button } from '../../components/primitives/Button';
 import { useIsWide } from '../../components/theme/useTheme';
@@ -15,6 +16,7 @@ export function OrganiserEventsScreen(): ReactNode {
   return (
     <Page title="Events" subtitle={current?.name}>
       {!isWide && <RoleSwitcher />}
+      <OfflineDesks />
       <WithOrganisation>{(organisation) => <EventList organisation={organisation} />}</WithOrganisation>
       {current && (
         <Button

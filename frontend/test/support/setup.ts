@@ -12,6 +12,12 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+  scanFromURLAsync: jest.fn(),
+}));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 // Jest cannot run import().

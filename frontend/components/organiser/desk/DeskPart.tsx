@@ -1,6 +1,7 @@
 import type { EventWithClasses } from '@equestrian/core/api/events';
 import type { ReactNode } from 'react';
 import { Grid } from '../../primitives/Grid';
+import { OfflineDeskCard } from '../offlineDesk/OfflineDeskCard';
 import { Arena } from './Arena';
 import { RescueImport } from './RescueImport';
 
@@ -11,6 +12,7 @@ export function DeskPart({ event }: { event: EventWithClasses }): ReactNode {
   return (
     <>
       {cards.length > 1 ? <Grid minWidth={400}>{cards}</Grid> : cards}
+      <OfflineDeskCard eventId={event.id} />
       <RescueImport eventId={event.id} />
     </>
   );

@@ -1,6 +1,5 @@
 import type { ClassResults, ResultRow, ResultsReview } from '@equestrian/core/api/results';
 import { gapsIn, hasAnyResult } from '@equestrian/core/events/publishing';
-import { WIDE_SPREAD } from '@equestrian/core/scoring/panel';
 import { sheetIdOf } from '@equestrian/core/sheets/identity';
 import { plural } from '@equestrian/core/text/plural';
 import { labelledDateTime } from '@equestrian/core/time/zones';
@@ -8,10 +7,10 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
 import { Banner } from '../../feedback/Banner';
 import { EmptyState } from '../../feedback/EmptyState';
-import { Pill } from '../../primitives/Pill';
 import { Section } from '../../primitives/Section';
 import { Row } from '../../primitives/Stack';
 import { Text } from '../../primitives/Text';
+import { ConcernPills } from '../../results/ConcernPills';
 import { ResultsTable } from '../../results/ResultsTable';
 import { ClassTools } from './ClassTools';
 import { Downloads } from './Downloads';
@@ -28,16 +27,7 @@ export function Review({ results, review }: { results: ClassResults; review: Res
 
   function concernsAbout({ entryId }: ResultRow): ReactNode {
     const concern = concerns.find((each) => each.entryId === entryId);
-    return (
-      concern && (
-        <>
-          {concern.disagreeing.map((position) => (
-            <Pill key={position} label={`${position} disagrees with ${lead}`} icon="compare-arrows" tone="warning" />
-          ))}
-          {concern.wideSpread && <Pill label={`Judges over ${WIDE_SPREAD}% apart`} icon="unfold-more" tone="warning" />}
-        </>
-      )
-    );
+    return concern && <ConcernPills {...concern} lead={lead} />;
   }
 
   return (

@@ -11,7 +11,7 @@ import { space } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 
 interface VersionsTableProps {
-  versions: (SheetVersion & { title: string })[];
+  versions: (Pick<SheetVersion, 'content' | 'test' | 'judgeName'> & { title: string; receivedAt?: string })[];
   zone: Zone;
 }
 
@@ -29,17 +29,19 @@ export function VersionsTable({ versions, zone }: VersionsTableProps): ReactNode
           <Text role="columnheader" variant="label" style={styles.label}>
             {isPair ? plural(lines.slice(1).filter(({ differs }) => differs).length, 'difference') : 'Line'}
           </Text>
-          {versions.map(({ id, title, judgeName, receivedAt }) => (
-            <Column key={id} role="columnheader" gap="none" grow>
+          {versions.map(({ title, judgeName, receivedAt }, index) => (
+            <Column key={index} role="columnheader" gap="none" grow>
               <Text variant="label">{title}</Text>
               {!!judgeName && (
                 <Text variant="caption" colour="muted">
                   {judgeName}
                 </Text>
               )}
-              <Text variant="caption" colour="muted">
-                {labelledDateTime(receivedAt, zone)}
-              </Text>
+              {!!receivedAt && (
+                <Text variant="caption" colour="muted">
+                  {labelledDateTime(receivedAt, zone)}
+                </Text>
+              )}
             </Column>
           ))}
         </Row>
