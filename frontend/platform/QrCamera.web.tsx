@@ -3,6 +3,7 @@ import type { QrCameraProps } from './qrCameraProps';
 import { readQr } from './readQr.web';
 
 const LOOK_EVERY = 150;
+const LOOK_FOR = 30;
 const FILL = { width: '100%', height: '100%', objectFit: 'cover' } as const;
 
 /** Rejects on plain http too, where browsers offer no `mediaDevices`. */
@@ -14,7 +15,7 @@ export function QrCamera({ onCode, onUnavailable }: QrCameraProps): ReactNode {
   const refused = useEffectEvent(onUnavailable);
   const look = useEffectEvent(() => {
     const view = video.current;
-    const text = view?.videoWidth && readQr(view, view.videoWidth, view.videoHeight);
+    const text = view?.videoWidth && readQr(view, view.videoWidth, view.videoHeight, LOOK_FOR);
     if (text) onCode(text);
   });
 

@@ -5,8 +5,8 @@ const LONGEST_SIDE = 1920;
 
 let canvas: HTMLCanvasElement | undefined;
 
-/** expo-camera's web decoder comes from a CDN, so the app carries its own. Null when no code can be read. */
-export function readQr(source: CanvasImageSource, width: number, height: number): string | null {
+/** expo-camera's web decoder comes from a CDN, so the app carries its own. Null when no code can be read in `timeLimit` milliseconds. */
+export function readQr(source: CanvasImageSource, width: number, height: number, timeLimit: number): string | null {
   const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
   canvas ??= document.createElement('canvas');
   [canvas.width, canvas.height] = [Math.round(width * scale), Math.round(height * scale)];
@@ -14,7 +14,7 @@ export function readQr(source: CanvasImageSource, width: number, height: number)
   if (!context) return null;
   try {
     context.drawImage(source, 0, 0, canvas.width, canvas.height);
-    return decodeQR(context.getImageData(0, 0, canvas.width, canvas.height));
+    return decodeQR(context.getImageData(0, 0, canvas.width, canvas.height), { effort: Infinity, timeLimit });
   } catch {
     return null;
   }

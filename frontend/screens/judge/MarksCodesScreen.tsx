@@ -15,7 +15,7 @@ import { useMarksCodes } from '../../hooks/judging/useMarksCodes';
 import { useOwnFolder } from '../../hooks/judging/useOwnFolders';
 import type { ScreenProps } from '../../navigation/routes/types';
 import { useGo } from '../../navigation/useGo';
-import { isSubmitted, type OwnFolder } from '../../offline/sheets/runningOrder';
+import type { OwnFolder } from '../../offline/sheets/runningOrder';
 
 const TITLE = 'Marks for the desk';
 /** The header, the Offline banner and the buttons. */
@@ -40,11 +40,7 @@ function MarksCodes({ folder, wantedClassId }: { folder: OwnFolder; wantedClassI
   const go = useGo();
   const { width, height } = useWindowDimensions();
   const [page, setPage] = useState(0);
-  const submitted = folder.sheets.filter(isSubmitted).map(({ ride }) => ride);
-  const classes = new Map(submitted.map(({ classId, className }) => [classId, className]));
-  const latest = submitted.filter(({ entryId }) => entryId).at(-1) ?? submitted.at(-1);
-  const classId = wantedClassId && classes.has(wantedClassId) ? wantedClassId : latest?.classId;
-  const codes = useMarksCodes(folder, classId);
+  const { classes, classId, codes } = useMarksCodes(folder, wantedClassId);
   const index = Math.min(page, codes.length - 1);
   const code = codes[index];
   const label = `Code ${index + 1} of ${codes.length}`;
