@@ -16,7 +16,10 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///code.jpg' }] }),
 }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function codeFor(index, mark) {
   const { store, actions, folderId } = await downloaded(showOf(2));

@@ -9,7 +9,7 @@ import { sheetKey } from '../storage/keys';
 import { inCode, inRescueFile, targetFinder, type Arrival } from './arrivals';
 import { collateEvent, type DeskClass } from './collation';
 import type { Target } from './listing';
-import { isFor, type DeskSheet } from './versions';
+import { choiceOf, isFor, type DeskSheet } from './versions';
 
 /** What became of a code or a file. */
 export interface Intake {
@@ -24,11 +24,6 @@ type Entry = Pick<Submission, 'content' | 'source' | 'judge' | 'amendmentReason'
 const UNREADABLE = 'This device cannot read what it saved for that sheet, and has left it untouched.';
 const MISMATCH =
   'The tablet and this desk have different downloads of the ride, its horse or its test. Check the horse, then type the marks in.';
-
-const choiceOf = (content: SheetContent, { among }: DeskSheet): SheetRecord['choice'] => ({
-  marks: marksKey(content),
-  among: [marksKey(content), ...among],
-});
 
 /** What a secretary can do with no network. Marks become submissions, stored and sent exactly as a judge's are. */
 export class DeskActions {

@@ -21,8 +21,8 @@ export interface DeskSheet extends Target {
   counted: DeskVersion | null;
   /** It has versions that nobody has chosen between. The first counts meanwhile, as on the server. */
   undecided: boolean;
-  /** What a choice made now would be a choice among. */
-  among: string[];
+  /** `versions`, before those with the same marks were joined. */
+  arrivals: DeskVersion[];
 }
 
 /** Marks given on another horse, rider or test say nothing about this ride. */
@@ -49,12 +49,19 @@ export function heldVersions(
     }));
 }
 
+/** A judge may amend a sheet back to what it was, so an amendment is news even when its marks are not. */
+const keysOf = (versions: DeskVersion[]): string[] =>
+  versions.map(({ content, isAmendment, title }) => marksKey(content) + (isAmendment ? title : ''));
+
+export const choiceOf = (content: SheetContent, { arrivals }: DeskSheet): SheetRecord['choice'] => ({
+  marks: marksKey(content),
+  among: [marksKey(content), ...keysOf(arrivals)],
+});
+
 export function deskSheet(target: Target, all: DeskVersion[], choice: SheetRecord['choice']): DeskSheet {
   const [only] = all;
-  // A judge may amend a sheet back to what it was, so an amendment is news even when its marks are not.
-  const among = all.map(({ content, isAmendment, title }) => marksKey(content) + (isAmendment ? title : ''));
   if (all.length < 2 && !only?.isSpare)
-    return { ...target, among, versions: all, counted: only ?? null, undecided: false };
+    return { ...target, arrivals: all, versions: all, counted: only ?? null, undecided: false };
   const byMarks = new Map<string, DeskVersion>();
   for (const version of all) {
     const key = marksKey(version.content);
@@ -65,6 +72,6 @@ export function deskSheet(target: Target, all: DeskVersion[], choice: SheetRecor
   const versions = [...byMarks.values()];
   const chosen = choice && byMarks.get(choice.marks);
   const counted = chosen ?? versions.find(({ isSpare }) => !isSpare) ?? null;
-  const isSettled = versions.length === 1 || (chosen && among.every((key) => choice.among.includes(key)));
-  return { ...target, among, versions, counted, undecided: !counted || !isSettled };
+  const isSettled = versions.length === 1 || (chosen && keysOf(all).every((key) => choice.among.includes(key)));
+  return { ...target, arrivals: all, versions, counted, undecided: !counted || !isSettled };
 }

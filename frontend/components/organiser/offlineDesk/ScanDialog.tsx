@@ -10,7 +10,7 @@ import { Button } from '../../primitives/Button';
 import { Column, Row } from '../../primitives/Stack';
 import { Text } from '../../primitives/Text';
 import { radius } from '../../theme/scales';
-import { missingIn, progressOf } from './wording';
+import { missingIn, progressOf, sheetName } from './wording';
 
 const VIEWFINDER = { height: 260, borderRadius: radius.card, overflow: 'hidden', backgroundColor: 'black' } as const;
 
@@ -23,7 +23,8 @@ function Taken({ desk, outcome, isStored }: IntakeResult & { desk: OfflineDesk }
   ];
   const classes = desk.classes.filter(({ results }) => classIds.includes(results.classId));
   const lines = classes.map((each) => {
-    const toDecide = each.undecided.length > 0 ? ` ${each.undecided.length} to decide.` : '';
+    const toDecide =
+      each.undecided.length > 0 ? `\nTo decide: ${each.undecided.map(({ ride }) => sheetName(ride)).join('; ')}.` : '';
     return `${each.results.className}: ${progressOf(each)}. ${missingIn(each)}${toDecide}`;
   });
   return (

@@ -1,10 +1,10 @@
 import type { ResultRow } from '@equestrian/core/api/results';
 import { OUTCOME_LABELS } from '@equestrian/core/scoring/vocabulary';
-import { formatPercent, formatPlace } from '@equestrian/core/scoring/wording';
+import { formatPercent, formatPlace, TIE_RULES } from '@equestrian/core/scoring/wording';
 import { plural } from '@equestrian/core/text/plural';
 import { labelledDateTime } from '@equestrian/core/time/zones';
 import type { DeskClass } from '../../../offline/desk/collation';
-import { judgePercent, TIE_RULES } from '../../results/scoreParts';
+import { judgePercent } from '../../results/scoreParts';
 import { missingIn } from './wording';
 
 const STYLE = `
@@ -45,7 +45,7 @@ export function placingsPage(deskClass: DeskClass, now: Date): string {
   };
   const doubts = [
     deskClass.missing.length > 0 ? missingIn(deskClass) : '',
-    deskClass.undecided.length > 0 ? `${plural(deskClass.undecided.length, 'sheet')} still to be decided.` : '',
+    deskClass.undecided.length > 0 ? `Still to be decided: ${plural(deskClass.undecided.length, 'sheet')}.` : '',
   ];
   return `<!doctype html><html lang="en-AU"><meta charset="utf-8"><title>${text(className)}</title>
     <style>${STYLE}</style><h1>${text(className)}</h1><p>${text(event.name)}</p>

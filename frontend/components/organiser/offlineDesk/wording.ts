@@ -7,7 +7,7 @@ import { rideName } from '../../judge/rideWording';
 export const sheetName = (ride: Ride): string => `${rideName(ride)}, at ${ride.position}`;
 
 export const progressOf = ({ sheetsIn, missing }: DeskClass): string =>
-  `${sheetsIn} of ${plural(sheetsIn + missing.length, 'sheet')} in`;
+  sheetsIn + missing.length > 0 ? `${sheetsIn} of ${plural(sheetsIn + missing.length, 'sheet')} in` : 'No rides';
 
 /** "Missing from C: No. 3, 4. From E: No. 4." */
 export function missingIn({ missing }: DeskClass): string {
