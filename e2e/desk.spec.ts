@@ -38,7 +38,8 @@ test('the live desk follows a tablet, and a draft fetches only its own arena', a
   await tablet.sync(tablet.upload(entries[1], 7), tablet.upload(entries[1], 8));
   await expect(arena).toContainText('1 sheet in, 7 missing');
   await expect(arena).toContainText('1 flag');
-  await page.waitForResponse(/\/notifications/);
+  // A submission refreshes every read after a short timer in the page, so let that one fire first.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1000)));
 
   const fetched = [];
   page.on('request', (request) => fetched.push(decodeURIComponent(request.url())));

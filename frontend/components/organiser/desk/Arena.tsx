@@ -20,7 +20,9 @@ const PASSED_OVER_SHOWN = 3;
 
 function paceLabel({ minutesLate }: { minutesLate: number }): PillProps {
   if (Math.abs(minutesLate) <= ON_TIME_WITHIN) return { label: 'On time', tone: 'success' };
-  const label = `About ${Math.abs(minutesLate)} min ${minutesLate > 0 ? 'late' : 'early'}`;
+  const minutes = Math.abs(minutesLate);
+  const gap = minutes < 90 ? `${minutes} min` : `${Math.round(minutes / 30) / 2} hours`;
+  const label = `About ${gap} ${minutesLate > 0 ? 'late' : 'early'}`;
   return { label, tone: minutesLate > 0 ? 'warning' : 'info' };
 }
 
