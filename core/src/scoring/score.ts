@@ -41,13 +41,15 @@ export function outcomeOf(rules: PenaltyRules, sheet: Pick<ScoringSheet, 'errors
 
 /** The one scoring rule, run on the tablet and again on the server. Sums are whole thousandths. */
 export function scoreSheet(test: ScoringTest, sheet: ScoringSheet): Score {
-  const marks = new Map(sheet.marks.map(({ no, mark }) => [no, mark]));
   const unmarked: number[] = [];
   let raw = 0;
   let collectives = 0;
   let markedMax = 0;
+  let index = 0;
   for (const { no, coefficient, collective } of test.movements) {
-    const mark = marks.get(no) ?? null;
+    // A finished sheet's rows are in the test's order, so a search is rarely needed.
+    const inLine = sheet.marks[index++];
+    const mark = (inLine?.no === no ? inLine : sheet.marks.find((row) => row.no === no))?.mark ?? null;
     if (mark === null) {
       unmarked.push(no);
       continue;

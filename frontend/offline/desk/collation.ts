@@ -63,27 +63,43 @@ function collateAtDesk(download: Download, listed: ListedClass, records: SheetRe
   const sheetsByRow = groupBy(sheets, rowIdOf);
   const rides = [...sheetsByRow].flatMap(([entryId, own]) => {
     own.sort((a, b) => POSITIONS.indexOf(a.ride.position) - POSITIONS.indexOf(b.ride.position));
-    const counted = own.flatMap(({ ride, counted: each }) => (each ? [{ ...each, position: ride.position }] : []));
+    const counted = own.flatMap(({ ride, counted: each }) =>
+      each ? [{ position: ride.position, test: each.test, content: each.content }] : [],
+    );
     return own.slice(0, 1).map(({ ride }) => ({ entryId, ride, nonCompetitive: ride.nonCompetitive, sheets: counted }));
   });
   const seated = [...new Set(listed.sheets.map(({ position }) => position))];
   const { positions, rides: placed } = collateClass({ ...listed, positions: seated }, rides);
 
-  const rows = placed.map(({ entryId, ride, nonCompetitive, place, tieBrokenBy, percent, outcome, ...rest }) => ({
-    ...{ entryId, nonCompetitive, place, tieBrokenBy, percent, outcome, bridleNo: ride.bridleNo },
-    riderName: ride.riderName || 'Not on the start list',
-    horseName: ride.horseName || 'Spare sheet',
-    judges: rest.judges.map((judge) => ({ ...judge, judgeName: null })),
-    missing: rest.missing,
-  }));
+  const rows = placed.map(
+    ({ entryId, ride, nonCompetitive, place, tieBrokenBy, percent, outcome, judges, missing }) => ({
+      entryId,
+      nonCompetitive,
+      place,
+      tieBrokenBy,
+      percent,
+      outcome,
+      missing,
+      bridleNo: ride.bridleNo,
+      riderName: ride.riderName || 'Not on the start list',
+      horseName: ride.horseName || 'Spare sheet',
+      judges: judges.map((judge) => ({
+        position: judge.position,
+        judgeName: null,
+        total: judge.total,
+        percent: judge.percent,
+      })),
+    }),
+  );
   const awaited = (entryId: string, ride: Ride, position: Position): DeskClass['missing'][number] => ({
     ride: { ...ride, position },
     sheet: sheetsByRow.get(entryId)?.find((each) => each.ride.position === position),
   });
   const missing = placed.flatMap((row) => row.missing.map((position) => awaited(row.entryId, row.ride, position)));
   const undecided = sheets.filter((sheet) => sheet.undecided);
+  const byId = new Map(sheets.map((sheet) => [sheet.sheetId, sheet]));
   const leftOut = records.flatMap(({ sheetId, ride, submissions }) => {
-    const sheet = sheets.find((each) => each.sheetId === sheetId);
+    const sheet = byId.get(sheetId);
     const isUsed = sheet && (sheet.counted || submissions.some((each) => isFor(sheet, each)));
     return ride.entryId && submissions.length > 0 && !isUsed ? [ride] : [];
   });

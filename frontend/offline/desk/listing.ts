@@ -29,6 +29,24 @@ export function classesIn({ classes, sheets, tests, deskOnly }: Download): Liste
 }
 
 export function targetOf({ name, arena, test }: ListedClass, sheet: DownloadedSheet): Target {
-  const { id, status, content, scoredOn, ...ride } = sheet;
-  return { sheetId: id, ride: { ...ride, className: name, arena }, test };
+  // Named one by one, since a rest and a spread for each sheet are slow on a large event.
+  const { entryId, classId, position, riderId, horseId, riderName, horseName, bridleNo } = sheet;
+  const { drawOrder, startTime, scratched, nonCompetitive } = sheet;
+  const ride = {
+    entryId,
+    classId,
+    className: name,
+    arena,
+    position,
+    riderId,
+    horseId,
+    riderName,
+    horseName,
+    bridleNo,
+    drawOrder,
+    startTime,
+    scratched,
+    nonCompetitive,
+  };
+  return { sheetId: sheet.id, ride, test };
 }

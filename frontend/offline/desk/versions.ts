@@ -59,9 +59,10 @@ export const choiceOf = (content: SheetContent, { arrivals }: DeskSheet): SheetR
 });
 
 export function deskSheet(target: Target, all: DeskVersion[], choice: SheetRecord['choice']): DeskSheet {
-  const [only] = all;
+  const { sheetId, ride, test } = target;
+  const only = all[0];
   if (all.length < 2 && !only?.isSpare)
-    return { ...target, arrivals: all, versions: all, counted: only ?? null, undecided: false };
+    return { sheetId, ride, test, arrivals: all, versions: all, counted: only ?? null, undecided: false };
   const byMarks = new Map<string, DeskVersion>();
   for (const version of all) {
     const key = marksKey(version.content);
@@ -73,5 +74,5 @@ export function deskSheet(target: Target, all: DeskVersion[], choice: SheetRecor
   const chosen = choice && byMarks.get(choice.marks);
   const counted = chosen ?? versions.find(({ isSpare }) => !isSpare) ?? null;
   const isSettled = versions.length === 1 || (chosen && keysOf(all).every((key) => choice.among.includes(key)));
-  return { ...target, arrivals: all, versions, counted, undecided: !counted || !isSettled };
+  return { sheetId, ride, test, arrivals: all, versions, counted, undecided: !counted || !isSettled };
 }
