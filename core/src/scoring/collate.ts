@@ -40,8 +40,12 @@ export function collateClass<Ride extends RideToCollate>(
     rules.positions,
     rides.flatMap(({ sheets }) => sheets),
   );
-  const scored = rides.map((ride) => ({ ...ride, ...scorePanel(positions, ride.sheets, rules.panelRounding) }));
-  const listed = placeRides(scored, rules.tieBreak).sort(
+  const unplaced: Placing = { place: null, tieBrokenBy: null };
+  const scored = rides.map((ride) =>
+    Object.assign({}, ride, scorePanel(positions, ride.sheets, rules.panelRounding), unplaced),
+  );
+  placeRides(scored, rules.tieBreak);
+  const listed = scored.sort(
     (a, b) =>
       listingGroup(a) - listingGroup(b) || (a.place ?? 0) - (b.place ?? 0) || (b.percent ?? 0) - (a.percent ?? 0),
   );

@@ -29,8 +29,8 @@ export interface PanelScore {
   /** Positions whose errors, faults or outcome differ from the lead judge's. */
   disagreeing: Position[];
   wideSpread: boolean;
-  /** What tie-breaks compare; null where the sheets cannot say. */
-  tieKeys: Record<'collectives' | 'median', Fraction | null>;
+  /** What a tie-break compares, or null where the sheets cannot say. Few rides tie, so it is worked out on request. */
+  tieKey(rule: 'collectives' | 'median'): Fraction | null;
 }
 
 interface ExactJudgeScore extends JudgeScore {
@@ -70,13 +70,20 @@ function disagrees(sheet: PanelSheet, lead: PanelSheet): boolean {
 
 const isPresent = <T>(value: T | null): value is T => value !== null;
 
+function meanCollectives(scores: ExactJudgeScore[]): Fraction | null {
+  const points = scores.map((score) => score.collectives).filter(isPresent);
+  return points.length === scores.length ? mean(points.map((each) => fraction(toThousandths(each)))) : null;
+}
+
 /** Scores one ride. The first of `positions` leads: its errors, faults and outcome apply to every position. */
 export function scorePanel(
   positions: readonly Position[],
   sheets: readonly PanelSheet[],
   rounding: PanelRounding,
 ): PanelScore {
-  const panel = positions.flatMap((position) => sheets.filter((sheet) => sheet.position === position));
+  const panel = positions
+    .map((position) => sheets.find((sheet) => sheet.position === position) ?? null)
+    .filter(isPresent);
   const lead = panel.find((sheet) => sheet.position === positions[0]);
   const outcome = lead ? ownOutcome(lead) : null;
   const scores = panel.map((sheet) => scorePosition(sheet, lead ?? sheet));
@@ -88,7 +95,6 @@ export function scorePanel(
   const exacts = scores.map((score) => score.exact).filter(isPresent);
   const rounded = exacts.map(roundHalfUp);
   const counted = rounding === 'each-judge' ? rounded.map((each) => fraction(each)) : exacts;
-  const collectives = scores.map((score) => score.collectives).filter(isPresent);
   const isScored = outcome === 'completed' && missing.length === 0;
 
   return {
@@ -98,12 +104,6 @@ export function scorePanel(
     missing,
     disagreeing: lead ? panel.filter((sheet) => disagrees(sheet, lead)).map((sheet) => sheet.position) : [],
     wideSpread: Math.max(...rounded) - Math.min(...rounded) > toThousandths(WIDE_SPREAD),
-    tieKeys: {
-      collectives:
-        isScored && collectives.length === scores.length
-          ? mean(collectives.map((points) => fraction(toThousandths(points))))
-          : null,
-      median: isScored ? median(counted) : null,
-    },
+    tieKey: (rule) => (!isScored ? null : rule === 'median' ? median(counted) : meanCollectives(scores)),
   };
 }

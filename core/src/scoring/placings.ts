@@ -1,3 +1,4 @@
+import { groupBy } from '../lists/groupBy';
 import { compare } from './fraction';
 import type { PanelScore } from './panel';
 import type { TieBreak } from './vocabulary';
@@ -8,10 +9,10 @@ export interface Placing {
   tieBrokenBy: Exclude<TieBreak, 'none'> | null;
 }
 
-type Contender = Pick<PanelScore, 'percent' | 'tieKeys'> & { nonCompetitive: boolean };
+type Contender = Pick<PanelScore, 'percent' | 'tieKey'> & Placing & { nonCompetitive: boolean };
 
 function placeLevelRides(level: readonly Contender[], firstPlace: number, tieBreak: TieBreak): Placing[] {
-  const keys = tieBreak === 'none' ? [] : level.flatMap((ride) => ride.tieKeys[tieBreak] ?? []);
+  const keys = tieBreak === 'none' || level.length === 1 ? [] : level.flatMap((ride) => ride.tieKey(tieBreak) ?? []);
   // A rule that cannot be applied to every level ride splits none of them.
   if (tieBreak === 'none' || keys.length < level.length)
     return level.map(() => ({ place: firstPlace, tieBrokenBy: null }));
@@ -21,19 +22,14 @@ function placeLevelRides(level: readonly Contender[], firstPlace: number, tieBre
   }));
 }
 
-/** Places rides by percentage, in the order given. What stays level shares the place and the next is skipped (2, 2, 4). */
-export function placeRides<Ride extends Contender>(rides: readonly Ride[], tieBreak: TieBreak): (Ride & Placing)[] {
-  const placed = rides.map((ride): Ride & Placing => ({ ...ride, place: null, tieBrokenBy: null }));
-  const byPercent = new Map<number, (Ride & Placing)[]>();
-  for (const ride of placed) {
-    if (ride.percent === null || ride.nonCompetitive) continue;
-    byPercent.set(ride.percent, [...(byPercent.get(ride.percent) ?? []), ride]);
-  }
+/** Fills in each ride's place, by percentage. What stays level shares the place and the next is skipped (2, 2, 4). */
+export function placeRides(rides: readonly Contender[], tieBreak: TieBreak): void {
+  const contenders = rides.filter(({ percent, nonCompetitive }) => percent !== null && !nonCompetitive);
+  const bestFirst = contenders.sort((a, b) => (b.percent ?? 0) - (a.percent ?? 0));
   let nextPlace = 1;
-  for (const [, level] of [...byPercent].sort(([a], [b]) => b - a)) {
+  for (const level of groupBy(bestFirst, ({ percent }) => percent).values()) {
     const placings = placeLevelRides(level, nextPlace, tieBreak);
     level.forEach((ride, index) => Object.assign(ride, placings[index]));
     nextPlace += level.length;
   }
-  return placed;
 }

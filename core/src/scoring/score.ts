@@ -1,4 +1,4 @@
-import type { SheetContent } from '../api/sheets';
+import type { MarkRow, SheetContent } from '../api/sheets';
 import type { Movement, PenaltyRules } from '../api/tests';
 import { fraction, fromThousandths, roundHalfUp, toThousandths, type Fraction } from './fraction';
 import { TOP_MARK, type Outcome, type PenaltyUnit } from './vocabulary';
@@ -39,46 +39,51 @@ export function outcomeOf(rules: PenaltyRules, sheet: Pick<ScoringSheet, 'errors
   return sheet.errors > rules.errorPenalties.length ? 'eliminated' : sheet.outcome;
 }
 
-/** The one scoring rule, run on the tablet and again on the server. Sums are whole thousandths. */
-export function scoreSheet(test: ScoringTest, sheet: ScoringSheet): Score {
-  const unmarked: number[] = [];
-  let raw = 0;
-  let collectives = 0;
-  let markedMax = 0;
-  let index = 0;
-  for (const { no, coefficient, collective } of test.movements) {
-    // A finished sheet's rows are in the test's order, so a search is rarely needed.
-    const inLine = sheet.marks[index++];
-    const mark = (inLine?.no === no ? inLine : sheet.marks.find((row) => row.no === no))?.mark ?? null;
-    if (mark === null) {
-      unmarked.push(no);
-      continue;
-    }
-    const points = toThousandths(mark) * coefficient;
-    raw += points;
-    if (collective) collectives += points;
-    markedMax += coefficient * TOP_MARK;
-  }
+const rowNumbered = (marks: ScoringSheet['marks'], no: number): MarkRow | undefined =>
+  marks.find((row) => row.no === no);
 
+type Sums = Pick<Score, 'raw' | 'collectives' | 'maxPoints' | 'unmarked'> & { markedMax: number };
+
+/** Half marks and their whole multiples are exact in floating point. */
+function addMarks(movements: ScoringTest['movements'], marks: ScoringSheet['marks']): Sums {
+  const sums: Sums = { raw: 0, collectives: 0, markedMax: 0, maxPoints: 0, unmarked: [] };
+  movements.forEach(({ no, coefficient, collective }, index) => {
+    // A finished sheet's rows are in the test's order, so a search is rarely needed.
+    const inLine = marks[index];
+    const mark = (inLine?.no === no ? inLine : rowNumbered(marks, no))?.mark ?? null;
+    sums.maxPoints += coefficient * TOP_MARK;
+    if (mark === null) return void sums.unmarked.push(no);
+    sums.raw += mark * coefficient;
+    if (collective) sums.collectives += mark * coefficient;
+    sums.markedMax += coefficient * TOP_MARK;
+  });
+  return sums;
+}
+
+/** The one scoring rule, run on the tablet and again on the server. Penalties are taken in whole thousandths. */
+export function scoreSheet(test: ScoringTest, sheet: ScoringSheet): Score {
+  const { raw, collectives, markedMax, maxPoints, unmarked } = addMarks(test.movements, sheet.marks);
   const errorPenalty = test.errorPenalties.slice(0, sheet.errors).reduce((sum, step) => sum + toThousandths(step), 0);
   const penaltiesIn = (unit: PenaltyUnit): number =>
     (test.errorUnit === unit ? errorPenalty : 0) +
     (test.technicalUnit === unit ? toThousandths(sheet.technicalPenalty) : 0);
-  const total = raw - penaltiesIn('points');
-  const exact = markedMax ? fraction(Math.max(0, total * 100 - penaltiesIn('percent') * markedMax), markedMax) : null;
+  const pointPenalties = penaltiesIn('points');
+  const percentPenalties = penaltiesIn('percent');
+  const total = toThousandths(raw) - pointPenalties;
+  const exact = markedMax ? fraction(Math.max(0, total * 100 - percentPenalties * markedMax), markedMax) : null;
   const rounded = exact && fromThousandths(roundHalfUp(exact));
   const outcome = outcomeOf(test, sheet);
   const isFinal = outcome === 'completed' && unmarked.length === 0;
 
   return {
     outcome,
-    raw: fromThousandths(raw),
-    collectives: fromThousandths(collectives),
+    raw,
+    collectives,
     errorPenalty: fromThousandths(errorPenalty),
-    pointPenalties: fromThousandths(penaltiesIn('points')),
-    percentPenalties: fromThousandths(penaltiesIn('percent')),
+    pointPenalties: fromThousandths(pointPenalties),
+    percentPenalties: fromThousandths(percentPenalties),
     total: fromThousandths(total),
-    maxPoints: maxPointsOf(test.movements),
+    maxPoints,
     unmarked,
     percent: isFinal ? rounded : null,
     exactPercent: isFinal ? exact : null,

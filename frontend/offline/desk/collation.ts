@@ -40,14 +40,16 @@ function sheetsOf(download: Download, listed: ListedClass, records: SheetRecord[
   const onList = competing.map((sheet) => {
     const target = targetOf(listed, sheet);
     const record = byId.get(sheet.id);
-    const test = download.tests.find(({ id }) => id === sheet.scoredOn) ?? null;
-    const content = sheet.status === 'submitted' && sheet.content;
-    const versions = [
-      ...(content ? [{ title: 'From the server', judgeName: null, content, test }] : []),
-      ...heldVersions(target, record, accountedFor),
-      ...versionsIn(spares.get(seatOf(target.ride))).map((each) => ({ ...each, title: 'Spare sheet', isSpare: true })),
-    ];
-    spares.delete(seatOf(target.ride));
+    const versions = heldVersions(target, record, accountedFor);
+    if (sheet.status === 'submitted' && sheet.content) {
+      const test = download.tests.find(({ id }) => id === sheet.scoredOn) ?? null;
+      versions.unshift({ title: 'From the server', judgeName: null, content: sheet.content, test });
+    }
+    if (spares.size > 0) {
+      const seat = seatOf(target.ride);
+      versions.push(...versionsIn(spares.get(seat)).map((each) => ({ ...each, title: 'Spare sheet', isSpare: true })));
+      spares.delete(seat);
+    }
     return deskSheet(target, versions, record?.choice);
   });
   const offList = [...spares.values()].flatMap((group) =>
@@ -61,12 +63,13 @@ function sheetsOf(download: Download, listed: ListedClass, records: SheetRecord[
 function collateAtDesk(download: Download, listed: ListedClass, records: SheetRecord[]): DeskClass {
   const sheets = sheetsOf(download, listed, records);
   const sheetsByRow = groupBy(sheets, rowIdOf);
-  const rides = [...sheetsByRow].flatMap(([entryId, own]) => {
+  const rides = Array.from(sheetsByRow.values(), (own) => {
     own.sort((a, b) => POSITIONS.indexOf(a.ride.position) - POSITIONS.indexOf(b.ride.position));
-    const counted = own.flatMap(({ ride, counted: each }) =>
-      each ? [{ position: ride.position, test: each.test, content: each.content }] : [],
-    );
-    return own.slice(0, 1).map(({ ride }) => ({ entryId, ride, nonCompetitive: ride.nonCompetitive, sheets: counted }));
+    const first = own[0];
+    const counted = own
+      .map(({ ride, counted: each }) => each && { position: ride.position, test: each.test, content: each.content })
+      .filter((each) => each !== null);
+    return { entryId: rowIdOf(first), ride: first.ride, nonCompetitive: first.ride.nonCompetitive, sheets: counted };
   });
   const seated = [...new Set(listed.sheets.map(({ position }) => position))];
   const { positions, rides: placed } = collateClass({ ...listed, positions: seated }, rides);
@@ -98,11 +101,13 @@ function collateAtDesk(download: Download, listed: ListedClass, records: SheetRe
   const missing = placed.flatMap((row) => row.missing.map((position) => awaited(row.entryId, row.ride, position)));
   const undecided = sheets.filter((sheet) => sheet.undecided);
   const byId = new Map(sheets.map((sheet) => [sheet.sheetId, sheet]));
-  const leftOut = records.flatMap(({ sheetId, ride, submissions }) => {
-    const sheet = byId.get(sheetId);
-    const isUsed = sheet && (sheet.counted || submissions.some((each) => isFor(sheet, each)));
-    return ride.entryId && submissions.length > 0 && !isUsed ? [ride] : [];
-  });
+  const leftOut = records
+    .filter(({ sheetId, ride, submissions }) => {
+      const sheet = byId.get(sheetId);
+      const isUsed = sheet && (sheet.counted || submissions.some((each) => isFor(sheet, each)));
+      return ride.entryId && submissions.length > 0 && !isUsed;
+    })
+    .map(({ ride }) => ride);
   return {
     results: { classId: listed.id, className: listed.name, event: download.event, positions, rows, publication: null },
     sheetsByRow,

@@ -38,8 +38,7 @@ export function heldVersions(
   const held = record?.submissions.filter((each) => isFor(target, each)) ?? [];
   const lastTyped = held.filter(({ source }) => source === 'typed').at(-1);
   return held
-    .filter((each) => each.source !== 'typed' || each === lastTyped)
-    .filter(({ id, receipt }) => !(receipt && accountedFor.has(id)))
+    .filter((each) => (each.source !== 'typed' || each === lastTyped) && !(each.receipt && accountedFor.has(each.id)))
     .map(({ source, amendmentReason, judge, content }) => ({
       title: source === 'typed' ? 'Typed here' : (amendmentReason ?? 'From the tablet'),
       isAmendment: source === 'relayed' && !!amendmentReason,
