@@ -1,4 +1,6 @@
 import type { ClassChange, NewClass, ShowClass } from '@equestrian/core/api/events';
+import { daysBetween } from '@equestrian/core/events/moving';
+import { calendarDay } from '@equestrian/core/time/zones';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { isUniqueViolation, theRow } from '../../database/queries';
 import { entries } from '../../database/schema/entries';
@@ -13,6 +15,7 @@ import { conflict, invalid } from '../../refusal';
 import { transact, type Context } from '../context';
 import { freezeTest } from '../tests/tests';
 import { refuseIfCompleted } from './saveEvent';
+import { moveRides } from './timetable';
 
 export async function classesWhere({ db }: Context, where: SQL): Promise<ShowClass[]> {
   return db
@@ -71,6 +74,9 @@ export function changeClass(
       if (changed.testId) await freezeTest(work, event.orgId, changed.testId);
     }
     await work.db.update(classes).set(changed).where(eq(classes.id, classId)).catch(explainNameClash);
+    const zone = event.timezone;
+    const days = daysBetween(calendarDay(theClass.startTime, zone), calendarDay(changed.startTime, zone));
+    if (days !== 0) await moveRides(work, eq(entries.classId, classId), { days, from: zone, to: zone });
     return theRow(await classesWhere(work, eq(classes.id, classId)));
   });
 }

@@ -7,6 +7,7 @@ import type { Account } from '../../policies/actor';
 import { managedEvent, requireAdmin, type EventRow } from '../../policies/organisers';
 import { conflict, invalid } from '../../refusal';
 import { transact, type Context } from '../context';
+import { moveTimetable } from './timetable';
 
 function checkDates({ startDate, endDate }: Pick<NewEvent, 'startDate' | 'endDate'>): void {
   if (endDate < startDate) throw invalid('endDate', "The last day can't be before the first.");
@@ -29,13 +30,15 @@ export function changeEvent(
   eventId: string,
   change: EventChange,
 ): Promise<ShowEvent> {
-  return transact(context, async ({ db }) => {
+  return transact(context, async (work) => {
+    const { db } = work;
     const event = await managedEvent(db, account, eventId, { lock: true });
     const changed = { ...event, ...change };
     checkDates(changed);
     if (changed.status !== event.status && !EVENT_MOVES[event.status].includes(changed.status)) {
       throw conflict('illegal-move', `An event can't go from ${event.status} to ${changed.status}.`);
     }
+    await moveTimetable(work, event, changed);
     return theRow(await db.update(events).set(changed).where(eq(events.id, eventId)).returning());
   });
 }

@@ -6,6 +6,7 @@ import { attachByEmail } from '../accounts/attachByEmail';
 import type { Work } from '../context';
 import { insertRides } from '../entries/insertRides';
 import type { Ride } from '../entries/rides';
+import { startWithFirstRides } from '../events/timetable';
 import type { Plan, PlannedRide } from './planImport';
 
 type Columns = Pick<Ride, 'riderId' | 'horseId' | 'drawOrder' | 'startTime' | 'extras'>;
@@ -82,4 +83,5 @@ export async function writePlan(work: Work, eventId: string, plan: Plan): Promis
     entries: plan.rides.flatMap((ride) => (ride.held ? [] : { classId: ride.listed.theClass.id, ...columnsOf(ride) })),
   });
   await updateEntries(work, plan);
+  await startWithFirstRides(work, eventId);
 }

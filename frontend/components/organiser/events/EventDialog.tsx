@@ -1,4 +1,5 @@
 import { EventDetails, type EventWithClasses, type ShowEvent } from '@equestrian/core/api/events';
+import { daysMoved } from '@equestrian/core/events/moving';
 import { DISCIPLINES } from '@equestrian/core/events/status';
 import { calendarDay, STATES, USUAL_ZONES, type AustralianState, type Zone } from '@equestrian/core/time/zones';
 import type { ReactNode } from 'react';
@@ -42,8 +43,9 @@ export function EventDialog({ orgId, timezone, event, onSaved, onClose }: EventD
   });
   const { control } = form;
   const state = useController({ control, name: 'state' });
-  const [zone, startDate] = useWatch({ control, name: ['timezone', 'startDate'] });
-  const movesClasses = !!event?.classes.length && (zone !== event.timezone || startDate !== event.startDate);
+  const [zone, startDate, endDate] = useWatch({ control, name: ['timezone', 'startDate', 'endDate'] });
+  const movesClasses =
+    !!event?.classes.length && (zone !== event.timezone || daysMoved(event, { startDate, endDate }) !== 0);
 
   function chooseState(next: AustralianState): void {
     // A zone such as Broken Hill's was chosen on purpose, so it stays.
@@ -89,8 +91,8 @@ export function EventDialog({ orgId, timezone, event, onSaved, onClose }: EventD
       />
       {movesClasses && (
         <Banner
-          tone="warning"
-          message="Classes and rides do not move with the date or the zone. Check their times after saving."
+          tone="info"
+          message="Classes, closing times and rides move with the event, and keep their times on the venue's clock."
         />
       )}
       <FieldRow>
