@@ -14,6 +14,9 @@ test('a newcomer creates a club and an event, and moves it through its statuses'
   const account = await register(baseURL);
   const organiser = organiserOn(page);
   await signIn(page, account, '/organise');
+  await button(page, 'Create your club').click();
+  await expect(button(page, 'Time zone: Perth')).toBeVisible();
+  await button(page, 'Close').click();
   await organiser.createClub({ name: 'Silver City Dressage' });
   await expect(words(page, 'No events yet')).toBeVisible();
   await expectAccessible(page);

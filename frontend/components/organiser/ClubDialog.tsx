@@ -14,10 +14,13 @@ const TYPES: Option<OrganisationType>[] = [
   { value: 'organiser', label: 'Event organiser' },
 ];
 
+const deviceZone = (): NewOrganisation['timezone'] | undefined =>
+  NewOrganisation.shape.timezone.safeParse(Intl.DateTimeFormat().resolvedOptions().timeZone).data;
+
 export function ClubDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useWriteForm({
     schema: NewOrganisation,
-    defaultValues: { name: '', type: 'club', gstRegistered: false, abn: '' },
+    defaultValues: { name: '', type: 'club', timezone: deviceZone(), gstRegistered: false, abn: '' },
     write: useCreateOrganisation(),
     onDone({ id }) {
       chooseOrganisation(id);

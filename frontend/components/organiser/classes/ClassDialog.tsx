@@ -115,7 +115,7 @@ export function ClassDialog({ event, theClass, onClose }: ClassDialogProps): Rea
         <FormNumber form={form} name="intervalMin" label="Minutes per ride" />
       </FieldRow>
       <FieldRow minWidth={150}>
-        <FormText form={form} name="fee" label="Entry fee" placeholder="$0.00" inputMode="decimal" />
+        <FormText form={form} name="fee" label="Entry fee" placeholder="0 if free" inputMode="decimal" />
         <FormNumber form={form} name="capacity" label="Most entries" />
         <FormDay form={form} name="closesDay" label="Entries close on" />
         <FormText form={form} name="closesClock" label="Entries close at" />
