@@ -117,7 +117,7 @@ test('a comment past its limit is kept whole, and must be shortened', async ({ p
   await expect(sheet.commentField(1)).toHaveValue('x'.repeat(512));
   await sheet.commentField(1).fill('Short');
   await sheet.review();
-  await expect(sheet.dialog).toContainText('Low marks with no comment: 3.');
+  await expect(sheet.dialog).toContainText('Low marks with no comment: no. 3.');
   await expect(button(page, 'Sign and submit')).toBeEnabled();
 });
 

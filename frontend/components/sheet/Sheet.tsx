@@ -22,6 +22,7 @@ import { Pad } from './pad/Pad';
 import { RideList } from './RideList';
 import { SheetActions } from './SheetActions';
 import { SheetHeader } from './SheetHeader';
+import { TapShield } from './TapShield';
 
 /** `folder` is null for the practice sheet. */
 export function Sheet({ folder, folderId, sheetId }: SheetRef & { folder: Folder | null }): ReactNode {
@@ -39,6 +40,7 @@ export function Sheet({ folder, folderId, sheetId }: SheetRef & { folder: Folder
       <FolderContext value={folder}>
         <OpenSheetContext value={open}>
           <Panes />
+          <TapShield key={sheetId} />
           <SheetDialogs />
         </OpenSheetContext>
       </FolderContext>

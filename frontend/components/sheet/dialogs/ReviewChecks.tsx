@@ -54,7 +54,7 @@ export function ReviewChecks(): ReactNode {
         <Banner
           tone="warning"
           icon="chat-bubble-outline"
-          message={`Low marks with no comment: ${uncommented.join(', ')}. You can still submit.`}
+          message={`Low marks with no comment: no. ${uncommented.join(', ')}. You can still submit.`}
         >
           {wayTo(uncommented[0])}
         </Banner>
