@@ -18,7 +18,7 @@ function keyOf(event: KeyboardEvent): Key | undefined {
   return event.key === 'Tab' && event.shiftKey ? 'ArrowUp' : event.key;
 }
 
-function dropFocus(): void {
+export function dropFocus(): void {
   if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
 }
 

@@ -19,6 +19,8 @@ function changeIf(
     found.onsuccess = () => {
       changed = holds(found.result ?? null);
       if (changed) change(store);
+      // Otherwise the write waits for another turn of a page that is busy drawing.
+      transaction.commit();
     };
     await promisifyRequest(transaction);
     return changed;

@@ -4,7 +4,8 @@ import { goTo } from '@equestrian/core/sheets/pencilling';
 import { wantsComment } from '@equestrian/core/sheets/review';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
+import { useSettledState, useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
+import { Island } from '../../platform/Island';
 import { Tap } from '../primitives/Tap';
 import { Text } from '../primitives/Text';
 import type { Colour } from '../theme/palette';
@@ -15,7 +16,7 @@ import { PenaltyChips } from './PenaltyChips';
 export function MovementRow({ movement }: { movement: Movement }): ReactNode {
   const styles = useStyles();
   const { no, text, coefficient, collective } = movement;
-  const row = useSheetState(({ desk: { content, pen }, sheet: { locked, test } }) => {
+  const row = useSettledState(({ desk: { content, pen }, sheet: { locked, test } }) => {
     const { mark, comment } = rowOf(content, no);
     const place = (each: number | null): number => test.movements.findIndex((other) => other.no === each);
     const isPassed = (): boolean => pen.marking === null || place(pen.marking) > place(no);
@@ -50,9 +51,9 @@ export function MovementRow({ movement }: { movement: Movement }): ReactNode {
         </View>
         {coefficient > 1 && <Text variant="label" colour="muted">{`×${coefficient}`}</Text>}
         <View style={[styles.mark, row.isSkipped && styles.skipped, row.isCurrent && styles.marking]}>
-          <Text variant="title" tabular testID={`mark-${no}`}>
-            {row.mark ?? ''}
-          </Text>
+          <Island>
+            <Mark no={no} />
+          </Island>
         </View>
       </Line>
       {row.hasPenalty && <PenaltyChips no={no} style={styles.penalties} />}
@@ -60,9 +61,19 @@ export function MovementRow({ movement }: { movement: Movement }): ReactNode {
   );
 }
 
+/** The one part of a row that is drawn in the same frame as the tap. */
+function Mark({ no }: { no: number }): ReactNode {
+  const mark = useSheetState(({ desk }) => rowOf(desk.content, no).mark);
+  return (
+    <Text variant="title" tabular testID={`mark-${no}`}>
+      {`${mark ?? ''}`}
+    </Text>
+  );
+}
+
 export function RemarksRow(): ReactNode {
   const styles = useStyles();
-  const { remarks, isNoting } = useSheetState(({ desk, sheet }) => ({
+  const { remarks, isNoting } = useSettledState(({ desk, sheet }) => ({
     remarks: desk.content.remarks,
     isNoting: !sheet.locked && desk.pen.noting === 'remarks',
   }));
@@ -91,7 +102,7 @@ function Line({
 }): ReactNode {
   const styles = useStyles();
   const open = useThisSheet();
-  const locked = useSheetState(({ sheet }) => sheet.locked);
+  const locked = useSettledState(({ sheet }) => sheet.locked);
   if (locked) return <View style={styles.line}>{children}</View>;
   return (
     <Tap

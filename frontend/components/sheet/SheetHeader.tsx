@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useJudgeHabit, useSettledState, useSheetState, useThisSheet } from '../../hooks/sheet/useSheetState';
 import { useGo } from '../../navigation/useGo';
+import { Island } from '../../platform/Island';
 import { Icon } from '../primitives/Icon';
 import { IconButton, OnGreenHeader } from '../primitives/IconButton';
 import { Column, Row } from '../primitives/Stack';
@@ -130,13 +131,17 @@ function SaveState(): ReactNode {
   const saveState = useSheetState(({ sheet }) => sheet.saveState);
   const hasFailed = saveState === 'failed';
   const ink = hasFailed ? 'error' : 'onHeader';
-  return (
-    <View style={[styles.saveState, hasFailed && styles.failed]}>
+  const words = (
+    <>
       <Icon name={hasFailed ? 'error' : saveState === 'saved' ? 'check-circle' : 'pending'} size={18} colour={ink} />
       <Text variant="label" colour={ink} testID="save-state" maxFontSizeMultiplier={LARGEST_TEXT}>
         {SAVE_WORDS[saveState]}
       </Text>
-    </View>
+    </>
+  );
+  // A failure takes the room that it needs.
+  return (
+    <View style={[styles.saveState, hasFailed && styles.failed]}>{hasFailed ? words : <Island>{words}</Island>}</View>
   );
 }
 
@@ -158,6 +163,8 @@ const useStyles = themedStyles((colours) => {
     saveState: {
       ...pill,
       minWidth: 98,
+      minHeight: 30,
+      justifyContent: 'center',
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,

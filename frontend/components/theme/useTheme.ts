@@ -1,14 +1,25 @@
-import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { createStore } from 'zustand';
 import { usePreferences } from '../../store/preferences';
 import { PALETTES, type Palette } from './palette';
 import { size } from './scales';
 
-export function useScheme(): 'light' | 'dark' {
-  const chosen = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return chosen === 'system' ? system : chosen;
+type Scheme = 'light' | 'dark';
+
+function schemeNow(): Scheme {
+  const { theme } = usePreferences.getState();
+  if (theme !== 'system') return theme;
+  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
 }
+
+// Every piece of text asks for the scheme, so they share one listener to the system.
+const scheme = createStore(schemeNow);
+const updateScheme = (): void => scheme.setState(schemeNow());
+Appearance.addChangeListener(updateScheme);
+usePreferences.subscribe(updateScheme);
+
+export const useScheme = (): Scheme => useSyncExternalStore(scheme.subscribe, scheme.getState);
 
 /** True around whatever is drawn in high contrast, whichever the theme. */
 export const InSunlight = createContext(false);
@@ -16,8 +27,8 @@ export const InSunlight = createContext(false);
 type PaletteName = keyof typeof PALETTES;
 
 function usePaletteName(): PaletteName {
-  const scheme = useScheme();
-  return use(InSunlight) ? 'sunlight' : scheme;
+  const usual = useScheme();
+  return use(InSunlight) ? 'sunlight' : usual;
 }
 
 export const useColours = (): Palette => PALETTES[usePaletteName()];

@@ -9,6 +9,7 @@ import type { SheetView } from '../../offline/sheets/view';
 import type { SheetRef } from '../../offline/storage/keys';
 import { habitsOf, rememberHabits } from '../../store/judgeHabits';
 import { judging } from '../judging/engine';
+import { trail } from './trail';
 
 export type SheetDialog = 'review' | 'options' | 'outcome' | 'move' | 'shift' | 'versions' | 'rides' | 'keys';
 
@@ -27,7 +28,7 @@ const isSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a)
 export class OpenSheet {
   readonly ref: SheetRef;
   readonly state: StoreApi<SheetState>;
-  /** `state` as it was when last painted. Totals and phrases follow this, so that nothing holds up the mark itself. */
+  /** `state` once it is painted and saved. Most of the screen follows this, so nothing holds up a mark or its write. */
   readonly settled: StoreApi<SheetState>;
   private isEditing = false;
 
@@ -47,22 +48,12 @@ export class OpenSheet {
   }
 
   watch(): () => void {
-    let frame: number | null = null;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const settle = (): void => {
-      frame = null;
-      this.settled.setState(this.state.getState());
-    };
     const stops = [
-      this.state.subscribe(() => (frame ??= requestAnimationFrame(() => (timer = setTimeout(settle))))),
+      trail(this.state, this.settled, ({ sheet }) => sheet.saveState === 'saving'),
       judging.store.watchSheet(this.ref, () => this.isEditing || this.follow()),
     ];
     this.follow();
-    return () => {
-      for (const stop of stops) stop();
-      if (frame !== null) cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    return () => stops.forEach((stop) => stop());
   }
 
   act(step: (desk: Desk) => Desk): void {

@@ -17,7 +17,7 @@ export function useSheetState<Selected>(select: (state: SheetState) => Selected)
   return useStore(useThisSheet().state, useShallow(select));
 }
 
-/** The same, a frame later: for what follows from a mark and need not be painted with it. */
+/** The same, a moment later: for what follows from a mark and need not be painted with it. */
 export function useSettledState<Selected>(select: (state: SheetState) => Selected): Selected {
   return useStore(useThisSheet().settled, useShallow(select));
 }

@@ -6,7 +6,7 @@ import { limitOf } from '@equestrian/core/sheets/review';
 import { plural } from '@equestrian/core/text/plural';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
-import { useSheetState, useThisSheet } from '../../../hooks/sheet/useSheetState';
+import { useSettledState, useSheetState, useThisSheet } from '../../../hooks/sheet/useSheetState';
 import { TextField } from '../../primitives/TextField';
 
 const WARN_WITHIN = 50;
@@ -14,8 +14,8 @@ const WARN_WITHIN = 50;
 /** A real text field, so it takes the on-screen keyboard, dictation and the tablet's own handwriting. */
 export function CommentField({ isShort, onDone }: { isShort: boolean; onDone: () => void }): ReactNode {
   const open = useThisSheet();
-  const { text, note, name } = useSheetState(({ desk: { content, pen, test } }) => ({
-    text: textOf(content, pen.noting),
+  const text = useSheetState(({ desk: { content, pen } }) => textOf(content, pen.noting));
+  const { note, name } = useSettledState(({ desk: { pen, test } }) => ({
     note: pen.noting,
     name: nameOf(test, pen.noting),
   }));

@@ -17,7 +17,8 @@ export function CommentTarget(): ReactNode {
   const styles = useStyles();
   const open = useThisSheet();
   const { test, noting, marked, next, hasFreshText } = useSettledState(({ desk: { test, pen, content } }) => {
-    const [marked, next = pen.noting] = notesInDoubt(pen) ?? [];
+    const [marked, following] = notesInDoubt(pen) ?? [];
+    const next = following ?? pen.noting;
     return { test, noting: pen.noting, marked, next, hasFreshText: freshText(content, pen).trim() !== '' };
   });
   const other = noting === next ? marked : next;

@@ -2,14 +2,15 @@ import { TOP_MARK } from '@equestrian/core/scoring/vocabulary';
 import { redo, undo, type Desk } from '@equestrian/core/sheets/desk';
 import { giveMark, skip } from '@equestrian/core/sheets/pencilling';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSheetState, useThisSheet } from '../../../hooks/sheet/useSheetState';
 import { tick } from '../../../platform/haptics';
+import { PadKey } from '../../../platform/PadKey';
 import { Icon, type IconName } from '../../primitives/Icon';
 import { Tap } from '../../primitives/Tap';
 import { Text } from '../../primitives/Text';
 import { radius, space } from '../../theme/scales';
-import { themedStyles } from '../../theme/useTheme';
+import { themedStyles, useColours } from '../../theme/useTheme';
 
 const MARKS = Array.from({ length: 2 * TOP_MARK + 1 }, (_, halves) => halves / 2);
 const SMALLEST_KEY = 56;
@@ -43,21 +44,18 @@ export function MarkKeys({ isTall }: { isTall: boolean }): ReactNode {
 function MarkKey({ mark }: { mark: number }): ReactNode {
   const styles = useStyles();
   const open = useThisSheet();
+  const { brand } = useColours();
   const isWhole = Number.isInteger(mark);
   const give = (): void => {
     open.act((desk) => giveMark(desk, mark));
     tick();
   };
   return (
-    <Pressable
-      role="button"
-      onPress={give}
-      style={({ pressed }) => [styles.key, isWhole && styles.whole, pressed && styles.pressed]}
-    >
+    <PadKey onPress={give} style={[styles.key, isWhole && styles.whole]} pressedColour={brand}>
       <Text variant={isWhole ? 'headline' : 'heading'} tabular maxFontSizeMultiplier={1.4}>
         {`${mark}`}
       </Text>
-    </Pressable>
+    </PadKey>
   );
 }
 
@@ -101,6 +99,5 @@ const useStyles = themedStyles((colours) => ({
     userSelect: 'none',
   },
   whole: { borderColor: colours.green, backgroundColor: colours.greenTint },
-  pressed: { backgroundColor: colours.brand },
   command: { borderColor: colours.border, backgroundColor: colours.inset },
 }));
