@@ -93,7 +93,10 @@ export function scorePanel(
     : positions.filter((position) => !scores.some((score) => score.position === position && score.exact));
 
   const exacts = scores.map((score) => score.exact).filter(isPresent);
-  const rounded = exacts.map(roundHalfUp);
+  const rounded = scores
+    .map((score) => score.percent)
+    .filter(isPresent)
+    .map(toThousandths);
   const counted = rounding === 'each-judge' ? rounded.map((each) => fraction(each)) : exacts;
   const isScored = outcome === 'completed' && missing.length === 0;
 

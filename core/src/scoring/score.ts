@@ -63,7 +63,8 @@ function addMarks(movements: ScoringTest['movements'], marks: ScoringSheet['mark
 /** The one scoring rule, run on the tablet and again on the server. Penalties are taken in whole thousandths. */
 export function scoreSheet(test: ScoringTest, sheet: ScoringSheet): Score {
   const { raw, collectives, markedMax, maxPoints, unmarked } = addMarks(test.movements, sheet.marks);
-  const errorPenalty = test.errorPenalties.slice(0, sheet.errors).reduce((sum, step) => sum + toThousandths(step), 0);
+  const errorPenalty =
+    sheet.errors && test.errorPenalties.slice(0, sheet.errors).reduce((sum, step) => sum + toThousandths(step), 0);
   const penaltiesIn = (unit: PenaltyUnit): number =>
     (test.errorUnit === unit ? errorPenalty : 0) +
     (test.technicalUnit === unit ? toThousandths(sheet.technicalPenalty) : 0);

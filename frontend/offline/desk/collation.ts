@@ -26,9 +26,15 @@ export interface DeskClass {
 const rowIdOf = ({ ride }: DeskSheet): string => ride.entryId ?? spareSheetId(String(ride.bridleNo));
 const seatOf = ({ bridleNo, position }: Ride): string => `${bridleNo} ${position}`;
 
+function bySheetId<Item extends { sheetId: string }>(items: Item[]): Map<string, Item> {
+  const found = new Map<string, Item>();
+  items.forEach((item) => found.set(item.sheetId, item));
+  return found;
+}
+
 function sheetsOf(download: Download, listed: ListedClass, records: SheetRecord[]): DeskSheet[] {
   const accountedFor = new Set(download.desk?.accountedFor);
-  const byId = new Map(records.map((record) => [record.sheetId, record]));
+  const byId = bySheetId(records);
   const spares = groupBy(
     records.filter(({ ride }) => !ride.entryId),
     ({ ride }) => seatOf(ride),
@@ -98,9 +104,11 @@ function collateAtDesk(download: Download, listed: ListedClass, records: SheetRe
     ride: { ...ride, position },
     sheet: sheetsByRow.get(entryId)?.find((each) => each.ride.position === position),
   });
-  const missing = placed.flatMap((row) => row.missing.map((position) => awaited(row.entryId, row.ride, position)));
+  const missing = placed
+    .filter((row) => row.missing.length > 0)
+    .flatMap((row) => row.missing.map((position) => awaited(row.entryId, row.ride, position)));
   const undecided = sheets.filter((sheet) => sheet.undecided);
-  const byId = new Map(sheets.map((sheet) => [sheet.sheetId, sheet]));
+  const byId = bySheetId(sheets);
   const leftOut = records
     .filter(({ sheetId, ride, submissions }) => {
       const sheet = byId.get(sheetId);
