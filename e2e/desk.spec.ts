@@ -224,7 +224,7 @@ test("a revoked tablet's sheets come by its rescue file", async ({ page, browser
   await expectAccessible(page);
   await button(page, "Revoke Judge C's tablet").click();
   await organiser.agree('Revoke tablet');
-  await expect(words(page, 'No tablet yet')).toBeVisible();
+  await expect(words(page, 'No tablet code used')).toBeVisible();
   await device.setOffline(false);
   const [download] = await Promise.all([
     theirs.waitForEvent('download', { timeout: 90_000 }),

@@ -4,7 +4,12 @@ import MarkdownIt, { type Token } from 'markdown-it';
 import type { FileFacts } from '../services/clubSites/fileAccess';
 import type { Links } from './scene';
 
-const markdown = new MarkdownIt({ html: false, breaks: true, linkify: true }).disable('code');
+// People indent, rule lines off and write www addresses without meaning any Markdown by it.
+const markdown = new MarkdownIt({ html: false, breaks: true, linkify: true }).disable(['code', 'lheading']);
+markdown.linkify.add('www.', {
+  validate: (text, start) => /^[\w-]+(\.[\w-]+)+(\/\S*[\w/])?/.exec(text.slice(start))?.[0].length ?? 0,
+  normalize: (match) => void (match.url = `https://${match.url}`),
+});
 const escape = markdown.utils.escapeHtml;
 
 const OTHER_TARGETS = new RegExp(`^(mailto:|tel:|${UPLOAD_SCHEME}|/(?!/))`, 'i');

@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ClubLink } from '../../components/clubs/MyClubs';
 import { EventCard } from '../../components/events/EventCard';
+import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Page } from '../../components/layout/Page';
+import { Button } from '../../components/primitives/Button';
 import { List, ListRow } from '../../components/primitives/ListRow';
 import { Pill } from '../../components/primitives/Pill';
 import { Section } from '../../components/primitives/Section';
@@ -16,6 +18,7 @@ import { Text } from '../../components/primitives/Text';
 import { useEvent } from '../../hooks/useEvents';
 import type { ScreenProps } from '../../navigation/routes/types';
 import { useGo } from '../../navigation/useGo';
+import { openOutside } from '../../platform/outsideLinks';
 
 const NOT_FOUND = (
   <EmptyState
@@ -33,6 +36,7 @@ export function EventScreen({ params }: ScreenProps<'Event'>): ReactNode {
           <Row wrap gap="xl" align="flex-start">
             <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
               <EventCard event={event} />
+              {event.status === 'open' && <HowToEnter event={event} />}
               <View>
                 <ClubLink {...event.organisation} />
               </View>
@@ -47,6 +51,17 @@ export function EventScreen({ params }: ScreenProps<'Event'>): ReactNode {
       </Loaded>
     </Page>
   );
+}
+
+function HowToEnter({ event: { entryUrl, organisation } }: { event: EventWithClasses }): ReactNode {
+  if (!entryUrl)
+    return (
+      <Banner
+        title="How to enter"
+        message={`Send your entry to ${organisation.name}. Its website says how to reach it.`}
+      />
+    );
+  return <Button label="Enter on the organiser’s site" icon="open-in-new" onPress={() => openOutside(entryUrl)} />;
 }
 
 function Classes({ event: { classes, timezone } }: { event: EventWithClasses }): ReactNode {

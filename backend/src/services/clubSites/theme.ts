@@ -17,7 +17,7 @@ import { editSite, revise } from './revisions';
 const FIRST_THEME: SiteTheme = {
   layout: 'classic',
   brand: '#1f5c46',
-  accent: '#e2b34c',
+  accent: '#d9a441',
   logoId: null,
   bannerId: null,
   tagline: '',

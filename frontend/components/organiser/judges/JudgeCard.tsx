@@ -55,7 +55,7 @@ export function JudgeCard({ event, judge, onEdit, onReplace }: JudgeCardProps): 
         {tablets > 0 ? (
           <Pill label={`${plural(tablets, 'tablet')} signed in`} icon="tablet-mac" tone="success" />
         ) : (
-          <Pill label="No tablet yet" icon="tablet-mac" />
+          <Pill label="No tablet code used" icon="tablet-mac" />
         )}
         <Row gap="xs">
           <Button label="Replace" aria-label={`Replace ${name}`} variant="plain" size="small" onPress={onReplace} />
