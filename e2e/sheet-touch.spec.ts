@@ -5,6 +5,8 @@ import { openFirstSheet } from './support/sheet';
 test.use({ hasTouch: true, viewport: { width: 1180, height: 560 } });
 
 async function fingerOn(page, key) {
+  // A sheet takes no taps for a moment after it opens.
+  await key.tap({ trial: true });
   const devtools = await page.context().newCDPSession(page);
   const { x, y } = await key.boundingBox();
   const touch = (type, touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
